@@ -1,0 +1,31 @@
+const preset = require('@react-native/jest-preset');
+
+// These packages ship JSX, TypeScript or ES modules.
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@shopify/flash-list',
+  '@notifee',
+  '@dr.pogodin',
+  '@scure',
+  '@?expo',
+  'lucide-react-native',
+  'mobx',
+  'uuid',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-worklets/jest/resolver',
+  testMatch: ['<rootDir>/__tests__/**/*.test.js'],
+  modulePathIgnorePatterns: ['<rootDir>/(server|build)/'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
+  transform: {...preset.transform, '\\.mjs$': 'babel-jest'},
+  transformIgnorePatterns: [
+    `node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+  ],
+  // The first screen test of a run also compiles React Native's lazy modules.
+  testTimeout: 120_000,
+};
