@@ -1,18 +1,60 @@
-import Svg, {Ellipse} from 'react-native-svg';
-import {ART_COLORS} from '../../theme/colors';
+import {memo} from 'react';
+import {
+  CREATURE_SHADOW,
+  drawCreature,
+  drawEyelids,
+  drawSilhouette,
+} from './creatures/creature';
+import {drawEggHalf} from './creatures/egg';
+import {Canvas} from './drawing/canvas';
 
-export function CreatureSprite({size}) {
+const APPEARANCE_FIELDS = [
+  'species',
+  'stage',
+  'palette',
+  'outfitId',
+  'accessory',
+];
+
+function arePropsEqual(previous, next) {
   return (
-    <Svg width={size} height={size} viewBox="0 0 64 64" aria-hidden>
-      <Ellipse
-        cx={32}
-        cy={42}
-        rx={13}
-        ry={16}
-        fill={ART_COLORS.label}
-        stroke={ART_COLORS.outline}
-        strokeWidth={2}
-      />
-    </Svg>
+    previous.size === next.size &&
+    previous.isSilhouette === next.isSilhouette &&
+    previous.hasShadow === next.hasShadow &&
+    APPEARANCE_FIELDS.every(
+      field => previous.appearance[field] === next.appearance[field],
+    )
   );
 }
+
+export const CreatureSprite = memo(function CreatureSprite({
+  appearance,
+  size,
+  isSilhouette = false,
+  hasShadow = true,
+}) {
+  const creature = isSilhouette
+    ? drawSilhouette(appearance)
+    : drawCreature(appearance);
+  return (
+    <Canvas size={size} drawing={[hasShadow && CREATURE_SHADOW, creature]} />
+  );
+}, arePropsEqual);
+
+/** Closed eyes that cover those of a `CreatureSprite` with the same props. */
+export const EyelidOverlay = memo(function EyelidOverlay({appearance, size}) {
+  if (appearance.stage === 'egg') {
+    return null;
+  }
+  return <Canvas size={size} drawing={drawEyelids(appearance)} />;
+}, arePropsEqual);
+
+/** The shadow of a `CreatureSprite` of the same `size`. */
+export const GroundShadow = memo(function GroundShadow({size}) {
+  return <Canvas size={size} drawing={CREATURE_SHADOW} />;
+});
+
+/** The 'top' or 'bottom' `half` of a cracked egg, aligned with the whole egg. */
+export const EggShell = memo(function EggShell({size, half, palette}) {
+  return <Canvas size={size} drawing={drawEggHalf(palette, half)} />;
+});

@@ -1,0 +1,181 @@
+import {FILLS} from '../drawing/fills';
+import {
+  drawDetail,
+  drawFlowers,
+  drawHighlight,
+  drawLine,
+  drawPatch,
+  drawShaded,
+  drawShadow,
+  drawShape,
+  shadeColor,
+} from '../drawing/layers';
+import {
+  repeatPath,
+  traceCircle,
+  traceDots,
+  traceEllipse,
+  traceLeaf,
+  traceRect,
+  traceScallop,
+  traceSparkle,
+  traceStar,
+} from '../drawing/paths';
+
+function drawTrunk(color) {
+  return [
+    drawShadow(0, 116, 42, 8),
+    drawShape(
+      'M-20 70Q-7 82 -8 98Q-8 110 -16 117Q-8 119 -4 116Q1 121 6 116Q11 119 17 117Q8 110 8 97Q8 82 22 70L10 68L1 80L-8 68Z',
+      color,
+    ),
+    drawLine(
+      'M-2 94Q-1 100 -3 106M3.5 102L4 109',
+      1.5,
+      shadeColor(shadeColor(color)),
+    ),
+  ];
+}
+
+function drawCanopy({dark, main, light}) {
+  return [
+    drawShape(traceScallop(0, 58, 56, 26, 14, 0.1), dark),
+    drawShaded(traceScallop(0, 42, 48, 35, 13, 0.09), main),
+    drawPatch(
+      traceScallop(-12, 26, 22, 11, 8, 0.2) +
+        traceDots([16, 19, 3], [-36, 38, 2.4]),
+      light,
+    ),
+    drawLine(
+      'M-24 58Q-20 63 -15 59Q-11 63 -7 59M14 44Q18 49 22 45Q26 48 29 44',
+      1.8,
+      dark,
+    ),
+  ];
+}
+
+const ORANGE_POSITIONS = [
+  [-30, 46],
+  [-8, 44],
+  [-15, 23],
+  [11, 29],
+  [31, 33],
+  [12, 60],
+  [36, 57],
+  [-44, 65],
+  [29, 113],
+];
+
+export function drawOrangeTree() {
+  return [
+    drawTrunk(FILLS.darkWood),
+    drawCanopy({dark: FILLS.darkLeaf, main: '#74C365', light: '#9BDA7F'}),
+    drawShape(
+      repeatPath(traceEllipse(0, 0, 6, 5.5), ORANGE_POSITIONS),
+      FILLS.orange,
+      1.6,
+    ),
+    drawShape(
+      repeatPath(traceLeaf(0, -4.5, 6.5, 55), ORANGE_POSITIONS),
+      FILLS.paleLeaf,
+      1.1,
+    ),
+    drawHighlight(
+      repeatPath(traceEllipse(-2.4, -1.6, 1, 1.7, 35), ORANGE_POSITIONS),
+    ),
+    drawFlowers(
+      [
+        [-26, 114, 4.5],
+        [-35, 109, 3.5],
+      ],
+      FILLS.white,
+    ),
+  ];
+}
+
+const FALLING_PETAL_POSITIONS = [
+  [-44, 94],
+  [-30, 101],
+  [-38, 116],
+  [-22, 121],
+  [53, 95],
+  [22, 122],
+  [-52, 108],
+  [47, 119],
+];
+
+export function drawCherryTree() {
+  return [
+    drawTrunk('#A9785F'),
+    drawLine('M25 78L25 104M41 78L41 104', 1.6),
+    drawShape(traceRect(21, 103, 24, 5, 2), FILLS.wood, 1.7),
+    drawCanopy({dark: '#F29AB4', main: '#FFC6D6', light: '#FFE3EB'}),
+    drawFlowers(
+      [
+        [-31, 45, 6],
+        [-7, 43, 5],
+        [-17, 23, 5],
+        [12, 28, 6.5],
+        [33, 36, 4.5],
+        [9, 60, 6],
+        [35, 57, 5.5],
+        [-44, 66, 4.5],
+      ],
+      FILLS.white,
+      '#F7819F',
+    ),
+    drawShape(
+      repeatPath(traceLeaf(0, 0, 5.5, 55), FALLING_PETAL_POSITIONS),
+      FILLS.palePink,
+      0.8,
+    ),
+  ];
+}
+
+const HANGING_STAR_POSITIONS = [
+  [-45, 92],
+  [-26, 100],
+  [27, 98],
+  [46, 90],
+];
+const CANOPY_STAR_POSITIONS = [
+  [-30, 44],
+  [29, 33],
+  [33, 58],
+  [-14, 62],
+  [-18, 22],
+];
+
+export function drawStarTree() {
+  const starPositions = [...HANGING_STAR_POSITIONS, ...CANOPY_STAR_POSITIONS];
+  return [
+    drawTrunk('#EFE3F7'),
+    drawLine(repeatPath('M0 -24L0 -4', HANGING_STAR_POSITIONS), 1.2),
+    drawCanopy({dark: '#5B5FB8', main: '#8187DE', light: '#A3A9F2'}),
+    drawPatch(
+      repeatPath(traceCircle(0, 0, 10), starPositions) + traceCircle(3, 40, 19),
+      FILLS.paleYellow,
+      0.28,
+    ),
+    drawDetail(
+      repeatPath(traceStar(0, 0, 7), starPositions) +
+        traceStar(3, 40, 16, 5, 0.58),
+      '#FFE070',
+    ),
+    drawLine('M-1 38.5L-1 40M7 38.5L7 40M1 43Q3 45 5 43', 1.6),
+    drawPatch(
+      repeatPath(traceSparkle(0, 0, 3.4), [
+        [12, 16],
+        [-36, 30],
+        [42, 46],
+        [12, 66],
+        [-46, 62],
+        [-54, 20],
+        [54, 18],
+        [-38, 113],
+        [40, 111],
+      ]),
+      FILLS.white,
+    ),
+  ];
+}
