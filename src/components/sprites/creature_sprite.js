@@ -6,6 +6,7 @@ import {
   drawSilhouette,
 } from './creatures/creature';
 import {drawEggHalf} from './creatures/egg';
+import {getCachedLayers} from './drawing/cache';
 import {Canvas} from './drawing/canvas';
 
 const APPEARANCE_FIELDS = [
@@ -16,14 +17,16 @@ const APPEARANCE_FIELDS = [
   'accessory',
 ];
 
+function getAppearanceKey(appearance) {
+  return APPEARANCE_FIELDS.map(field => appearance[field]).join(':');
+}
+
 function arePropsEqual(previous, next) {
   return (
     previous.size === next.size &&
     previous.isSilhouette === next.isSilhouette &&
     previous.hasShadow === next.hasShadow &&
-    APPEARANCE_FIELDS.every(
-      field => previous.appearance[field] === next.appearance[field],
-    )
+    getAppearanceKey(previous.appearance) === getAppearanceKey(next.appearance)
   );
 }
 
@@ -33,9 +36,11 @@ export const CreatureSprite = memo(function CreatureSprite({
   isSilhouette = false,
   hasShadow = true,
 }) {
-  const creature = isSilhouette
-    ? drawSilhouette(appearance)
-    : drawCreature(appearance);
+  const creature = getCachedLayers(
+    ['creature', getAppearanceKey(appearance), isSilhouette],
+    () =>
+      isSilhouette ? drawSilhouette(appearance) : drawCreature(appearance),
+  );
   return (
     <Canvas size={size} drawing={[hasShadow && CREATURE_SHADOW, creature]} />
   );
@@ -46,7 +51,11 @@ export const EyelidOverlay = memo(function EyelidOverlay({appearance, size}) {
   if (appearance.stage === 'egg') {
     return null;
   }
-  return <Canvas size={size} drawing={drawEyelids(appearance)} />;
+  const eyelids = getCachedLayers(
+    ['eyelids', getAppearanceKey(appearance)],
+    () => drawEyelids(appearance),
+  );
+  return <Canvas size={size} drawing={eyelids} />;
 }, arePropsEqual);
 
 /** The shadow of a `CreatureSprite` of the same `size`. */

@@ -1,18 +1,21 @@
 import {memo} from 'react';
+import {getCachedLayers} from './drawing/cache';
 import {Canvas} from './drawing/canvas';
 import {ITEM_ART} from './items/item_art';
 
 const DIRECTIONS = ['north', 'east', 'south', 'west'];
+
+function getConnectionsKey(connections) {
+  return DIRECTIONS.filter(direction => connections?.[direction]).join(':');
+}
 
 function arePropsEqual(previous, next) {
   return (
     previous.itemId === next.itemId &&
     previous.size === next.size &&
     previous.rotation === next.rotation &&
-    DIRECTIONS.every(
-      direction =>
-        previous.connections?.[direction] === next.connections?.[direction],
-    )
+    getConnectionsKey(previous.connections) ===
+      getConnectionsKey(next.connections)
   );
 }
 
@@ -26,7 +29,9 @@ export const ItemSprite = memo(function ItemSprite({
   rotation = 0,
   connections,
 }) {
-  return (
-    <Canvas size={size} drawing={ITEM_ART[itemId](rotation, connections)} />
+  const item = getCachedLayers(
+    ['item', itemId, rotation, getConnectionsKey(connections)],
+    () => ITEM_ART[itemId](rotation, connections),
   );
+  return <Canvas size={size} drawing={item} />;
 }, arePropsEqual);

@@ -1,5 +1,6 @@
 import {memo} from 'react';
 import {LANDMARK_SIZE_TILES} from '../../domain/scenery';
+import {getCachedLayers} from './drawing/cache';
 import {Canvas, TILE_UNIT_COUNT} from './drawing/canvas';
 import {drawPumpkinPatch, drawSunflowers} from './landmarks/crops';
 import {drawPond} from './landmarks/pond';
@@ -21,11 +22,15 @@ const LANDMARK_ART = {
 export const LANDMARK_IDS = Object.keys(LANDMARK_ART);
 
 export const LandmarkSprite = memo(function LandmarkSprite({landmarkId, size}) {
+  const landmark = getCachedLayers(
+    ['landmark', landmarkId],
+    LANDMARK_ART[landmarkId],
+  );
   return (
     <Canvas
       size={size}
       unitCount={LANDMARK_SIZE_TILES * TILE_UNIT_COUNT}
-      drawing={LANDMARK_ART[landmarkId]()}
+      drawing={landmark}
     />
   );
 });

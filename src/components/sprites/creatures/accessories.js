@@ -182,6 +182,16 @@ export const ACCESSORY_ART = {
     drawLine('M-6.3 0.3L-2.3 0.3M-4.3 -1.7L-4.3 2.3', 1.4),
     drawPatch(traceDots([3, 1.2, 1.2], [5.5, -0.8, 1.2]), FILLS.paleYellow),
   ],
+  art: () => [
+    drawDetail(
+      'M-8.5 1C-8.5 -9 9 -9 8.5 0C8 4 2 1 3 5C4 10 -8.5 10 -8.5 1Z',
+      FILLS.cream,
+    ),
+    drawPatch(traceCircle(4, -2, 1.9), FILLS.red),
+    drawPatch(traceCircle(-0.8, -3.2, 1.9), FILLS.gold),
+    drawPatch(traceCircle(-4.8, 0, 1.9), FILLS.leaf),
+    drawPatch(traceCircle(-2, 4.4, 1.9), FILLS.blue),
+  ],
   pet: () => [
     drawDetail(traceCircle(0, 1, 7.5), FILLS.cream),
     drawPatch(

@@ -9,7 +9,6 @@ import {
 import {
   traceCircle,
   traceEllipse,
-  traceLeaf,
   tracePair,
   traceSymmetric,
   transformPath,
@@ -35,13 +34,8 @@ const chick = {
   face: {x: 0, y: 32, eyeOffset: 7.2, mouth: 'beak'},
   crown: {x: 0, y: 21},
   hand: {x: -13, y: 47},
-  drawBody: ({accent}, {isElder}) =>
-    isElder && [
-      drawShape(traceLeaf(8, 44, 19, 128), FILLS.teal, 1.7),
-      drawShape(traceLeaf(9, 43, 20, 100), accent, 1.7),
-    ],
+  drawBody: () => drawBirdFeet(),
   drawHead: ({main, light, accent}, {isHatchling, isElder}) => [
-    drawBirdFeet(),
     drawFeatheredWings({x: 15, y: 34, scale: isHatchling ? 0.75 : 0.98}, light),
     isElder
       ? drawShape(

@@ -8,9 +8,9 @@ import {
   transformLayers,
 } from '../drawing/layers';
 import {
+  traceCircle,
   traceEllipse,
   traceHeart,
-  traceLeaf,
   tracePair,
   traceSparkle,
   traceSymmetric,
@@ -98,8 +98,7 @@ const dragon = {
       ),
       {origin: {x: 0, y: 44}, scale: isHatchling ? 1.15 : 1},
     ),
-    drawShape(traceLeaf(21, 50.5, 9, 50), colors.accent, 1.7),
-    drawShape('M6 45Q14 52 23 48C20 56 11 56 5 52Z', colors.main),
+    drawShape('M6 44Q15 51 24 45C22 56 11 56 5 52Z', colors.main),
     drawHoveringTorso(colors),
   ],
   drawHead: ({main, light, accent}, {isHatchling, isElder}) => [
@@ -124,10 +123,13 @@ const dragon = {
       traceSymmetric('M0 15.5C9 15.5 14.5 20 15 27C19 37 10 41.5 0 41.5'),
       main,
     ),
-    drawPatch(traceEllipse(0, 35.5, 8, 4.6), light),
-    drawLine(`${tracePair('M2.4 33.2L2.5 33.5')}M-3.5 36.2Q0 39 3.5 36.2`),
-    isElder &&
-      drawTube(tracePair('M8 36C14 39 16 32 21 34'), FILLS.white, 1.2, 1),
+    drawPatch(traceEllipse(0, 34.8, 7.5, 4.8), light),
+    drawPatch(tracePair(traceCircle(2.4, 32.3, 0.7)), FILLS.ink),
+    drawShape(
+      'M-3 34.6Q0 35.4 3 34.6C2.6 39.2 -2.6 39.2 -3 34.6Z',
+      FILLS.tongue,
+      1.2,
+    ),
   ],
 };
 

@@ -18,7 +18,7 @@ import {POND_ANIMALS} from './pond_animals';
  * @property {{main: string, light: string, accent: string}[]} palettes
  * @property {object} neck Where the head joins the body; the scarf's `width`.
  * @property {object} face The point between the eyes, and the face's options.
- * @property {object} crown The middle of a crown's lower edge.
+ * @property {object} crown The middle of a crown's lower edge; an optional `scale`.
  * @property {object} hand The inner edge of an accessory.
  * @property {Function} drawBody Takes a palette and `{isHatchling, isElder}`.
  * @property {Function} drawHead Takes the same, and is drawn over the body.
@@ -37,7 +37,7 @@ export const SPECIES_ART = {
 // A hatchling's body shrinks more than its head.
 const STAGE_SCALES = {
   egg: {crown: 0.9, accessory: 0.85},
-  hatchling: {head: 0.8, body: 0.64, crown: 0.85, accessory: 0.88},
+  hatchling: {head: 0.84, body: 0.68, crown: 0.85, accessory: 0.88},
   grown: {head: 0.95, body: 0.94, crown: 1, accessory: 1},
   elder: {head: 1, body: 1, crown: 1, accessory: 1},
 };
@@ -46,7 +46,7 @@ const GROUND_POINT = {x: 0, y: 58};
 const HOVER_POINT = {x: 0, y: 48};
 const ACCESSORY_OFFSET = {x: 6, y: -1};
 const SCARF_COLORS = ['#E8574C', '#F2A23C', '#3FA99B', '#5F7FDB'];
-// Has a contrast of at least 3:1 on the light and dark card colours.
+// A mid tone, visible in both colour schemes.
 const SILHOUETTE_COLOR = '#8D897E';
 
 export const CREATURE_SHADOW = drawShadow(0, 58.5, 15, 3.6);
@@ -68,10 +68,16 @@ function getStageTransforms(species, stage) {
   return {body, head};
 }
 
-function drawOutfit({stage, outfitId, accessory}, {crown, hand}) {
+function drawOutfit(
+  {stage, outfitId, accessory},
+  {crown, crownScale = 1, hand},
+) {
   const scales = STAGE_SCALES[stage];
   return [
-    transformLayers(CROWN_ART[outfitId]?.(), {...crown, scale: scales.crown}),
+    transformLayers(CROWN_ART[outfitId]?.(), {
+      ...crown,
+      scale: scales.crown * crownScale,
+    }),
     transformLayers(ACCESSORY_ART[accessory]?.(), {
       x: hand.x + Math.sign(hand.x) * ACCESSORY_OFFSET.x,
       y: hand.y + ACCESSORY_OFFSET.y,
@@ -101,6 +107,7 @@ export function drawCreature(appearance) {
     age.isElder && drawScarf(art.neck, SCARF_COLORS[palette]),
     drawOutfit(appearance, {
       crown: transformPoint(art.crown, transforms.head),
+      crownScale: art.crown.scale,
       hand: transformPoint(art.hand, transforms.body),
     }),
   ];

@@ -25,7 +25,7 @@ const MOUTHS = {
   wide: drawLine('M-5.5 6.5Q0 11.5 5.5 6.5'),
   open: drawShape(
     'M-2.5 2.4Q0 3 2.5 2.4C2.4 7 -2.4 7 -2.5 2.4Z',
-    '#F2807F',
+    FILLS.tongue,
     1.2,
   ),
   muzzle: drawLine(
@@ -36,11 +36,10 @@ const MOUTHS = {
     'M-3.2 2Q0 -1 3.2 2Q1.5 5.2 0 5.4Q-1.5 5.2 -3.2 2Z',
     FILLS.orange,
   ),
-  fangs: drawShape(
-    'M-3.8 3L-2.6 6.2L-1 3.8L1 3.8L2.6 6.2L3.8 3Q0 4.2 -3.8 3Z',
-    FILLS.white,
-    1,
-  ),
+  fangs: [
+    drawPatch(tracePair('M0.9 4.2L2.5 7.2L3.7 3.4Z'), FILLS.white),
+    drawLine('M-3.8 2.8Q0 5.4 3.8 2.8'),
+  ],
 };
 
 function traceEyes(eyeOffset, margin = 0) {
@@ -66,8 +65,8 @@ export function drawFace(
     [
       drawPatch(
         tracePair(traceEllipse(eyeOffset + 3.2, cheekY, 2.8, 1.8)),
-        '#FF7F8E',
-        0.55,
+        '#FF9FAB',
+        0.9,
       ),
       drawPatch(traceEyes(eyeOffset), FILLS.ink),
       drawPatch(

@@ -92,8 +92,7 @@ const bee = {
     drawLine(traceEllipse(7, 39.5, 18, 12), 2),
   ],
   drawHead: ({main}, {isElder}) => [
-    isElder &&
-      drawShape(traceScallop(-10.5, 36.5, 17, 15, 12), FILLS.cream, 1.7),
+    isElder && drawShape(traceScallop(-8, 37, 18, 16.5, 11), FILLS.cream, 1.7),
     drawAntennae({x: -12, y: 23}, main),
     drawShaded(traceEllipse(-12, 35.5, 13.5, 12), main),
   ],

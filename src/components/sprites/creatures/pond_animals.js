@@ -29,7 +29,7 @@ const frog = {
   ],
   neck: {x: 0, y: 45, width: 28},
   face: {x: 0, y: 28, eyeOffset: 10.5, mouth: 'wide', cheekY: 8},
-  crown: {x: 0, y: 23.5},
+  crown: {x: 0, y: 23, scale: 0.78},
   hand: {x: -15, y: 50},
   drawBody: ({main, light, accent}, {isHatchling, isElder}) => [
     isHatchling &&
@@ -63,7 +63,7 @@ const frog = {
 
 const turtle = {
   palettes: [
-    {main: '#D9EFA6', light: '#FFF1C2', accent: '#58AE7C'},
+    {main: '#EAF6C2', light: '#FFF1C2', accent: '#58AE7C'},
     {main: '#BDEBDD', light: '#FFF6DC', accent: '#62A5DE'},
     {main: '#FBE3A8', light: '#FFF6DC', accent: '#CB8A55'},
     {main: '#D5F0D0', light: '#FFF3F0', accent: '#F294AE'},
@@ -71,7 +71,7 @@ const turtle = {
   neck: {x: -13, y: 47, width: 19},
   face: {x: -15, y: 38, eyeOffset: 5.8, mouth: 'smile', cheekY: 4},
   crown: {x: -15, y: 28},
-  hand: {x: 15, y: 31},
+  hand: {x: 14, y: 28},
   drawBody: ({main, light, accent}, {isElder, isHatchling}) =>
     transformLayers(
       [
@@ -84,7 +84,7 @@ const turtle = {
           ),
         ],
         drawShape(
-          `M24 47L30.5 49Q28 53 22 52Z${traceRect(-8, 48, 8.5, 10, 3.8)}${traceRect(13, 48, 8.5, 10, 3.8)}`,
+          `M22 43Q27 45 30 42Q31 50 22 51Z${traceRect(-8, 48, 8.5, 10, 3.8)}${traceRect(13, 48, 8.5, 10, 3.8)}`,
           main,
         ),
         drawShape('M-11 48C-11 20 25 20 25 48Z', accent),

@@ -6,6 +6,7 @@ export const FILLS = {
   cream: '#FFF8E7',
   ink: '#43322A',
   red: '#F0695E',
+  tongue: '#F2807F',
   pink: '#FFA9BF',
   palePink: '#FFD9E2',
   orange: '#FFA53D',

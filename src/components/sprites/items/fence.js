@@ -1,3 +1,4 @@
+import {TILE_UNIT_COUNT} from '../drawing/canvas';
 import {FILLS} from '../drawing/fills';
 import {
   drawFlowers,
@@ -14,16 +15,13 @@ import {
   transformPath,
 } from '../drawing/paths';
 
-const TILE_EDGE_X = 32;
+const TILE_EDGE_X = TILE_UNIT_COUNT / 2;
 // A third of a tile, so that pickets are evenly spaced across tile edges.
-const PICKET_SPACING = 64 / 3;
+const PICKET_SPACING = TILE_UNIT_COUNT / 3;
 
 const POST = traceSymmetric('M0 16L5 21.5L5 47L0 47');
 const PICKET = traceSymmetric('M0 20L4.2 24.5L4.2 46L0 46');
 const SHORT_PICKET = traceSymmetric('M0 0L4.2 4.5L4.2 14L0 14');
-
-const WEST_RAILS = `M0 30L-${TILE_EDGE_X} 30M0 39.5L-${TILE_EDGE_X} 39.5`;
-const EAST_RAILS = `M0 30L${TILE_EDGE_X} 30M0 39.5L${TILE_EDGE_X} 39.5`;
 
 const SEGMENTS = {
   north: {
@@ -32,7 +30,7 @@ const SEGMENTS = {
     shadow: traceRect(0, 0, 7.5, 46, 0),
   },
   east: {
-    rails: EAST_RAILS,
+    rails: traceRails(TILE_EDGE_X),
     picket: transformPath(PICKET, {x: PICKET_SPACING}),
     shadow: traceRect(0, 45, TILE_EDGE_X, 4.5, 0),
   },
@@ -42,9 +40,33 @@ const SEGMENTS = {
     shadow: traceRect(0, 46, 7.5, 18, 0),
   },
   west: {
-    rails: WEST_RAILS,
+    rails: traceRails(-TILE_EDGE_X),
     picket: transformPath(PICKET, {x: -PICKET_SPACING}),
     shadow: traceRect(-TILE_EDGE_X, 45, TILE_EDGE_X, 4.5, 0),
+  },
+};
+
+// The rails of a lone fence end at its outer pickets.
+const LONE_SEGMENTS = {
+  north: {
+    ...SEGMENTS.north,
+    rails: 'M0 8L0 32',
+    shadow: traceRect(0, 8, 7.5, 40, 3),
+  },
+  east: {
+    ...SEGMENTS.east,
+    rails: traceRails(PICKET_SPACING),
+    shadow: traceRect(0, 45, 27, 4.5, 2),
+  },
+  south: {
+    ...SEGMENTS.south,
+    rails: 'M0 32L0 56',
+    shadow: traceRect(-4, 46, 11.5, 16, 3),
+  },
+  west: {
+    ...SEGMENTS.west,
+    rails: traceRails(-PICKET_SPACING),
+    shadow: traceRect(-27, 45, 27, 4.5, 2),
   },
 };
 
@@ -56,9 +78,12 @@ const LONE_FENCES = {
   270: {directions: ['north', 'south'], flower: [10, 54, 4.5]},
 };
 
-function drawSegments(directions) {
-  const mergePart = part =>
-    directions.map(direction => SEGMENTS[direction][part]).join('');
+function traceRails(endX) {
+  return `M0 30L${endX} 30M0 39.5L${endX} 39.5`;
+}
+
+function drawSegments(segments) {
+  const mergePart = part => segments.map(segment => segment[part]).join('');
   return [
     drawShadowPath(traceEllipse(0, 47.5, 8, 3) + mergePart('shadow')),
     // Butt caps end each rail exactly at the edge of the tile.
@@ -66,15 +91,9 @@ function drawSegments(directions) {
       ...layer,
       strokeLinecap: 'butt',
     })),
-    directions.includes('north') &&
-      drawShape(SEGMENTS.north.picket, FILLS.cream, 1.8),
     drawShape(POST, FILLS.cream, 1.8),
     drawPatch(traceDots([0, 30, 1], [0, 39.5, 1]), FILLS.darkWood),
-    directions
-      .filter(direction => direction !== 'north')
-      .map(direction =>
-        drawShape(SEGMENTS[direction].picket, FILLS.cream, 1.8),
-      ),
+    drawShape(mergePart('picket'), FILLS.cream, 1.8),
   ];
 }
 
@@ -83,11 +102,13 @@ export function drawFence(rotation, connections) {
     direction => connections?.[direction],
   );
   if (directions.length > 0) {
-    return drawSegments(directions);
+    return drawSegments(directions.map(direction => SEGMENTS[direction]));
   }
   const loneFence = LONE_FENCES[rotation];
   return [
-    drawSegments(loneFence.directions),
+    drawSegments(
+      loneFence.directions.map(direction => LONE_SEGMENTS[direction]),
+    ),
     drawFlowers([loneFence.flower], FILLS.pink),
   ];
 }

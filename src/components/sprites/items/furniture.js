@@ -6,6 +6,7 @@ import {
   drawPatch,
   drawShaded,
   drawShadow,
+  drawShadowPath,
   drawShape,
   drawTube,
   mirrorLayers,
@@ -53,17 +54,31 @@ export function drawBench(rotation) {
       drawPatch(traceHeart(12, 36.5, 3.2), FILLS.white),
     ],
     side: [
-      drawShadow(0, 57, 17, 4),
+      drawShadowPath(traceEllipse(0, 51, 26, 7, 24)),
       drawShape(
-        traceRect(-12, 46, 5, 12) + traceRect(6, 46, 5, 12),
+        traceRect(-20, 35, 4.5, 12) +
+          traceRect(1, 48, 4.5, 12) +
+          traceRect(-6, 10, 4.5, 30) +
+          traceRect(15.5, 22, 4.5, 33),
         FILLS.darkWood,
         1.8,
       ),
-      drawShaded(traceRect(-14, 19, 22, 32, 3), FILLS.wood),
-      drawLine('M-7 22L-7 45M0 22L0 45', 1.2, FILLS.darkWood),
-      drawDetail(traceRect(-5, 21, 11, 13, 4), FILLS.pink),
-      drawShape('M5 18L8 8L13 8L13 41L11 51L5 51Z', FILLS.wood, 1.8),
-      drawLine('M8.5 11L8.5 41L6.5 48', 1.2, FILLS.darkWood),
+      drawShape(
+        'M-8 10L21 25L21 32L-8 17ZM-8 19.5L21 34.5L21 40.5L-8 25.5Z',
+        FILLS.wood,
+        1.8,
+      ),
+      drawShape(
+        'M-23 34L-23 38L5 53L20 47.5L20 43.5Z',
+        shadeColor(FILLS.wood),
+        1.8,
+      ),
+      drawShape('M-23 34L-8 28.5L20 43.5L5 49Z', FILLS.wood, 1.8),
+      drawDetail(
+        'M3 27Q9 31.5 15 33Q13 39 14 45Q6 43 0 38.5Q3 33 3 27Z',
+        FILLS.pink,
+      ),
+      drawPatch(traceHeart(8, 36.5, 3), FILLS.white),
     ],
     back: [
       drawShadow(0, 54, 28, 4.5),

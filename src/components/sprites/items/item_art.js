@@ -3,6 +3,7 @@ import {CROWN_ART} from '../creatures/crowns';
 import {FILLS} from '../drawing/fills';
 import {
   drawDetail,
+  drawLine,
   drawShaded,
   drawShadow,
   drawShape,
@@ -44,14 +45,18 @@ function drawCrownOnCushion(crownId, rotation) {
     1,
   );
   const drawCrown = angle =>
-    transformLayers(CROWN_ART[crownId](), {y: 40, scale: 1.8, angle});
+    transformLayers(CROWN_ART[crownId](), {y: 40, scale: 1.9, angle});
   return [
     drawShadow(0, 56, 26, 4),
     drawShaded(
-      traceSymmetric('M0 37Q14 37 21 35Q22 43 26 51Q14 56 0 56'),
+      traceSymmetric('M0 35C14 35 23 37 26 45C24 54 14 56 0 56'),
       '#D9C6FA',
     ),
-    drawDetail(tracePair(traceCircle(26.5, 52, 2.4)), FILLS.gold),
+    drawLine('M-24 45.5Q0 54 24 45.5', 1.4, FILLS.paleYellow),
+    drawDetail(
+      tracePair('M26 45L29.5 53L24 53.5Z' + traceCircle(26, 45, 2)),
+      FILLS.gold,
+    ),
     selectView(rotation, {
       front: [drawCrown(0), sparkles],
       side: [drawCrown(8), sparkles],

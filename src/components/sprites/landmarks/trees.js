@@ -13,7 +13,6 @@ import {
 import {
   repeatPath,
   traceCircle,
-  traceDots,
   traceEllipse,
   traceLeaf,
   traceRect,
@@ -37,21 +36,22 @@ function drawTrunk(color) {
   ];
 }
 
-function drawCanopy({dark, main, light}) {
-  return [
-    drawShape(traceScallop(0, 58, 56, 26, 14, 0.1), dark),
-    drawShaded(traceScallop(0, 42, 48, 35, 13, 0.09), main),
+/** Draws clumps of foliage, each given as `[x, y, radiusX, radiusY]`. */
+function drawFoliage(clumps, {main, light}) {
+  return clumps.map(([x, y, radiusX, radiusY]) => [
+    drawShaded(traceScallop(x, y, radiusX, radiusY, 9, 0.13), main),
     drawPatch(
-      traceScallop(-12, 26, 22, 11, 8, 0.2) +
-        traceDots([16, 19, 3], [-36, 38, 2.4]),
+      traceScallop(
+        x - radiusX * 0.25,
+        y - radiusY * 0.42,
+        radiusX * 0.42,
+        radiusY * 0.28,
+        6,
+        0.22,
+      ),
       light,
     ),
-    drawLine(
-      'M-24 58Q-20 63 -15 59Q-11 63 -7 59M14 44Q18 49 22 45Q26 48 29 44',
-      1.8,
-      dark,
-    ),
-  ];
+  ]);
 }
 
 const ORANGE_POSITIONS = [
@@ -62,14 +62,15 @@ const ORANGE_POSITIONS = [
   [31, 33],
   [12, 60],
   [36, 57],
-  [-44, 65],
+  [-22, 66],
   [29, 113],
 ];
 
 export function drawOrangeTree() {
   return [
     drawTrunk(FILLS.darkWood),
-    drawCanopy({dark: FILLS.darkLeaf, main: '#74C365', light: '#9BDA7F'}),
+    drawShape(traceScallop(0, 66, 44, 20, 9), FILLS.darkLeaf),
+    drawFoliage([[0, 43, 53, 37]], {main: '#74C365', light: '#9BDA7F'}),
     drawShape(
       repeatPath(traceEllipse(0, 0, 6, 5.5), ORANGE_POSITIONS),
       FILLS.orange,
@@ -109,17 +110,25 @@ export function drawCherryTree() {
     drawTrunk('#A9785F'),
     drawLine('M25 78L25 104M41 78L41 104', 1.6),
     drawShape(traceRect(21, 103, 24, 5, 2), FILLS.wood, 1.7),
-    drawCanopy({dark: '#F29AB4', main: '#FFC6D6', light: '#FFE3EB'}),
+    drawShape(traceScallop(0, 58, 44, 22, 9), '#F29AB4'),
+    drawFoliage(
+      [
+        [0, 33, 40, 27],
+        [-33, 60, 27, 20],
+        [33, 61, 27, 21],
+      ],
+      {main: '#FFC6D6', light: '#FFE3EB'},
+    ),
     drawFlowers(
       [
-        [-31, 45, 6],
-        [-7, 43, 5],
-        [-17, 23, 5],
-        [12, 28, 6.5],
-        [33, 36, 4.5],
-        [9, 60, 6],
-        [35, 57, 5.5],
-        [-44, 66, 4.5],
+        [-28, 60, 6],
+        [-5, 38, 5],
+        [-20, 26, 5],
+        [13, 23, 6.5],
+        [25, 35, 4],
+        [22, 64, 4.5],
+        [41, 59, 6],
+        [-46, 63, 4.5],
       ],
       FILLS.white,
       '#F7819F',
@@ -151,7 +160,8 @@ export function drawStarTree() {
   return [
     drawTrunk('#EFE3F7'),
     drawLine(repeatPath('M0 -24L0 -4', HANGING_STAR_POSITIONS), 1.2),
-    drawCanopy({dark: '#5B5FB8', main: '#8187DE', light: '#A3A9F2'}),
+    drawShape(traceScallop(0, 61, 57, 22, 11), '#5B5FB8'),
+    drawFoliage([[0, 41, 45, 35]], {main: '#8187DE', light: '#A3A9F2'}),
     drawPatch(
       repeatPath(traceCircle(0, 0, 10), starPositions) + traceCircle(3, 40, 19),
       FILLS.paleYellow,

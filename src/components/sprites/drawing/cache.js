@@ -1,0 +1,21 @@
+import {flattenLayers} from './layers';
+
+// Several screenfuls of sprites, at under 10 kB of path data for most.
+const MAX_ENTRY_COUNT = 300;
+
+const layersByKey = new Map();
+
+/**
+ * Returns the layers of `createDrawing()`, from a least-recently-used cache.
+ * Scrolling the garden remounts sprites, which discards React's own memo.
+ */
+export function getCachedLayers(keyParts, createDrawing) {
+  const key = keyParts.join(':');
+  const layers = layersByKey.get(key) ?? flattenLayers(createDrawing());
+  layersByKey.delete(key);
+  layersByKey.set(key, layers);
+  if (layersByKey.size > MAX_ENTRY_COUNT) {
+    layersByKey.delete(layersByKey.keys().next().value);
+  }
+  return layers;
+}
