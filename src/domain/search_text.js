@@ -1,0 +1,58 @@
+// Accents, emoji variation selectors and invisible spacing characters. Kana
+// voicing marks are outside these ranges, so かぎ stays distinct from かき.
+const IGNORED_PATTERN =
+  /[\u0300-\u036f]|[\ufe00-\ufe0f]|[\u00ad\u200b\u2060\ufeff]/g;
+
+const KATAKANA_PATTERN = /[\u30a1-\u30f6\u30fd\u30fe]/g;
+const KATAKANA_OFFSET = 0x60;
+
+// Variants that Unicode does not decompose into their plain form.
+const PLAIN_FORMS = {
+  ø: 'o',
+  æ: 'ae',
+  œ: 'oe',
+  ß: 'ss',
+  đ: 'd',
+  ð: 'd',
+  þ: 'th',
+  ħ: 'h',
+  ł: 'l',
+  ı: 'i',
+  ς: 'σ',
+  '‘': "'",
+  '’': "'",
+  '“': '"',
+  '”': '"',
+  '‐': '-',
+  '–': '-',
+  '—': '-',
+  '−': '-',
+  '〜': '~',
+};
+const VARIANT_PATTERN = new RegExp(
+  `[${Object.keys(PLAIN_FORMS).join('')}]`,
+  'g',
+);
+
+/** Folds case, width, accents, spacing and katakana for substring matching. */
+export function normalizeSearchText(text) {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(IGNORED_PATTERN, '')
+    .normalize('NFC')
+    .replace(VARIANT_PATTERN, variant => PLAIN_FORMS[variant])
+    .replace(KATAKANA_PATTERN, kana =>
+      String.fromCharCode(kana.charCodeAt(0) - KATAKANA_OFFSET),
+    )
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+/** Returns the normalized title, body and items of `note` as one string. */
+export function buildSearchText({title, body, items}) {
+  // U+0000 cannot be typed, so no query matches across two fields.
+  return normalizeSearchText(
+    [title, body, ...items.map(item => item.text)].join('\u0000'),
+  );
+}
