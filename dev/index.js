@@ -1,4 +1,58 @@
 import {registerRootComponent} from 'expo';
-import {CreatureSprite} from '../src/components/sprites/creature_sprite';
+import {v4} from 'uuid';
+import {setLanguage} from '../src/i18n';
+import {appState} from '../src/platform/app_state';
+import {getDeviceLanguage} from '../src/platform/language';
+import {storage} from '../src/platform/storage';
+import {App} from '../src/screens/App';
+import {createStoreLoader} from '../src/stores/RootStore';
+import {createBackupServices} from './backup/services';
+import {createDecorServices} from './decor/services';
+import {createDialogs, DialogOverlay} from './dialogs';
+import {MenuView} from './menu_view';
+import {DateTimePicker} from './reminders/date_time_picker';
+import {NotificationOverlay} from './reminders/notification_overlay';
+import {createReminderServices} from './reminders/services';
+import {addSampleNotes} from './sample_notes';
+import {createSharingServices} from './sharing/services';
 
-registerRootComponent(() => <CreatureSprite size={128} />);
+const parameters = new URLSearchParams(window.location.search);
+
+setLanguage(getDeviceLanguage());
+document.documentElement.lang = getDeviceLanguage();
+
+async function startPreview() {
+  const services = {
+    appState,
+    clipboard: {
+      getText: () => navigator.clipboard.readText(),
+      setText: text => navigator.clipboard.writeText(text),
+    },
+    dialogs: createDialogs(),
+    generateId: v4,
+    haptics: {playTick() {}},
+    storage,
+    views: {DateTimePicker, MenuView},
+    ...createBackupServices(),
+    ...createDecorServices(parameters),
+    ...createReminderServices(parameters),
+    ...(await createSharingServices(parameters)),
+  };
+  const loadStore = createStoreLoader(services);
+
+  if (parameters.has('notes')) {
+    await addSampleNotes(await loadStore(), Number(parameters.get('notes')));
+  }
+
+  registerRootComponent(function PreviewApp() {
+    return (
+      <>
+        <App loadStore={loadStore} />
+        <DialogOverlay dialogs={services.dialogs} />
+        <NotificationOverlay services={services} loadStore={loadStore} />
+      </>
+    );
+  });
+}
+
+startPreview();

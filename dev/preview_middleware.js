@@ -1,3 +1,5 @@
+// The script is a classic one: hot reloading finds the bundle's address in
+// document.currentScript, which is null in a module.
 function renderPreviewPage(isProduction) {
   return `<!doctype html>
 <html lang="en">
@@ -15,7 +17,7 @@ function renderPreviewPage(isProduction) {
   </head>
   <body>
     <div id="root"></div>
-    <script type="module" src="/dev/index.bundle?platform=web&dev=${!isProduction}"></script>
+    <script src="/dev/index.bundle?platform=web&dev=${!isProduction}"></script>
   </body>
 </html>`;
 }

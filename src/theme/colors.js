@@ -54,4 +54,19 @@ export const ART_COLORS = {
   label: '#FFF9D6',
   labelText: '#4A382A',
   wood: '#EBC48E',
+  firefly: '#FFF6A8',
+};
+
+/** Grass by colour scheme and day phase. */
+export const GRASS_COLORS = {
+  light: {
+    day: {base: '#B9DE8F', checker: '#B2D886', tuft: '#8DBF62'},
+    dusk: {base: '#CBD487', checker: '#C4CD7E', tuft: '#A1AE5C'},
+    night: {base: '#6E9F88', checker: '#689981', tuft: '#54836D'},
+  },
+  dark: {
+    day: {base: '#6C9A5E', checker: '#669458', tuft: '#517D47'},
+    dusk: {base: '#7A8B55', checker: '#748550', tuft: '#5E6E40'},
+    night: {base: '#43685A', checker: '#3F6355', tuft: '#5B8570'},
+  },
 };

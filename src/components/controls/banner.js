@@ -1,0 +1,52 @@
+import {StyleSheet, View} from 'react-native';
+import {SPACING, useTheme} from '../../theme';
+import {useAnnouncement} from '../../utils/use_announcement';
+import {AppText} from './app_text';
+import {Button} from './button';
+
+/** A lasting notice, which screen readers announce when it appears. */
+export function Banner({
+  message,
+  icon: Icon,
+  isError = false,
+  actionLabel,
+  onAction,
+  style,
+}) {
+  const {colors} = useTheme();
+  const backgroundColor = isError ? colors.dangerSoft : colors.accentSoft;
+  useAnnouncement(message);
+  return (
+    <View style={[styles.banner, {backgroundColor}, style]}>
+      {Icon && <Icon size={20} color={colors.text} />}
+      <AppText variant="label" role="alert" style={styles.message}>
+        {message}
+      </AppText>
+      {onAction && (
+        <Button
+          label={actionLabel}
+          variant="plain"
+          isCompact
+          onPress={onAction}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+  },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 180,
+    paddingVertical: SPACING.md,
+  },
+});

@@ -1,0 +1,3 @@
+export function PlacementMode() {
+  return null;
+}

@@ -1,0 +1,57 @@
+import {useWindowDimensions, View} from 'react-native';
+import ActionSheet, {ScrollView, useSheetRef} from 'react-native-actions-sheet';
+import {t} from '../../i18n';
+import {createStylesHook, RADIUS, SPACING} from '../../theme';
+import {AppText} from '../controls/app_text';
+import {Button} from '../controls/button';
+
+const MAX_HEIGHT_RATIO = 0.72;
+
+/** The frame of every bottom sheet: a title, a close button and a scroll area. */
+export function Sheet({title, closeLabel = t('common.done'), children}) {
+  const styles = useStyles();
+  const sheetRef = useSheetRef();
+  const {height} = useWindowDimensions();
+  return (
+    <ActionSheet
+      gestureEnabled
+      containerStyle={styles.sheet}
+      indicatorStyle={styles.indicator}
+      backdropProps={{role: 'button', 'aria-label': t('common.close')}}>
+      <View style={styles.header}>
+        <AppText variant="heading" role="heading" style={styles.title}>
+          {title}
+        </AppText>
+        <Button
+          label={closeLabel}
+          variant="plain"
+          isCompact
+          onPress={() => sheetRef.current.hide()}
+        />
+      </View>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={{maxHeight: height * MAX_HEIGHT_RATIO}}
+        contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
+    </ActionSheet>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  sheet: {
+    borderTopLeftRadius: RADIUS.lg,
+    borderTopRightRadius: RADIUS.lg,
+    backgroundColor: colors.groupedBackground,
+  },
+  indicator: {width: 40, height: 5, backgroundColor: colors.border},
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.xl,
+    paddingRight: SPACING.xs,
+  },
+  title: {flex: 1},
+  content: {gap: SPACING.lg, padding: SPACING.lg, paddingTop: SPACING.sm},
+}));

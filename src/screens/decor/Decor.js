@@ -1,0 +1,3 @@
+export function DecorScreen() {
+  return null;
+}

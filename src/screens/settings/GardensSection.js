@@ -1,0 +1,3 @@
+export function GardensSection() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SharedGardensScreen() {
+  return null;
+}

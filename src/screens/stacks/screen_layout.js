@@ -1,0 +1,10 @@
+import {StorageBanner} from '../errors/StorageBanner';
+
+export function renderScreenLayout({children}) {
+  return (
+    <>
+      <StorageBanner />
+      {children}
+    </>
+  );
+}
