@@ -1,3 +1,4 @@
+import {selectAccessory} from './accessories.js';
 import {selectPalette} from './species.js';
 
 /**
@@ -19,7 +20,16 @@ export function getPublicAppearance(note) {
   };
 }
 
-/** Returns the creature's whole look. */
+// Note records are immutable, so an edit produces a new key.
+const appearancesByNote = new WeakMap();
+
+/** Returns the creature's whole look, whose accessory reveals the note's topic. */
 export function getAppearance(note) {
-  return getPublicAppearance(note);
+  if (!appearancesByNote.has(note)) {
+    appearancesByNote.set(note, {
+      ...getPublicAppearance(note),
+      accessory: selectAccessory(note),
+    });
+  }
+  return appearancesByNote.get(note);
 }

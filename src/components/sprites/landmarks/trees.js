@@ -150,7 +150,7 @@ const HANGING_STAR_POSITIONS = [
 const CANOPY_STAR_POSITIONS = [
   [-30, 44],
   [29, 33],
-  [33, 58],
+  [44, 67],
   [-14, 62],
   [-18, 22],
 ];
@@ -160,8 +160,14 @@ export function drawStarTree() {
   return [
     drawTrunk('#EFE3F7'),
     drawLine(repeatPath('M0 -24L0 -4', HANGING_STAR_POSITIONS), 1.2),
-    drawShape(traceScallop(0, 61, 57, 22, 11), '#5B5FB8'),
-    drawFoliage([[0, 41, 45, 35]], {main: '#8187DE', light: '#A3A9F2'}),
+    drawFoliage(
+      [
+        [-33, 61, 27, 21],
+        [33, 61, 27, 21],
+      ],
+      {main: '#666BC6', light: '#8187DE'},
+    ),
+    drawFoliage([[0, 42, 42, 36]], {main: '#8187DE', light: '#A3A9F2'}),
     drawPatch(
       repeatPath(traceCircle(0, 0, 10), starPositions) + traceCircle(3, 40, 19),
       FILLS.paleYellow,
@@ -177,7 +183,7 @@ export function drawStarTree() {
       repeatPath(traceSparkle(0, 0, 3.4), [
         [12, 16],
         [-36, 30],
-        [42, 46],
+        [30, 50],
         [12, 66],
         [-46, 62],
         [-54, 20],
