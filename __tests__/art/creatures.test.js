@@ -20,7 +20,7 @@ import {
 } from '../../src/domain/species';
 import {countDistinct, listDefects} from './support';
 
-const MAX_LAYER_COUNT = 26;
+const MAX_LAYER_COUNT = 22;
 
 function buildAppearance(fields) {
   return {

@@ -1,4 +1,5 @@
 import {memo} from 'react';
+import {getCachedLayers} from './drawing/cache';
 import {Canvas} from './drawing/canvas';
 import {FILLS} from './drawing/fills';
 import {drawFlowers, drawLine, drawPatch, drawShape} from './drawing/layers';
@@ -80,10 +81,13 @@ export const GroundDetail = memo(function GroundDetail({
 }) {
   const {tufts, flowers, petalColor} =
     GROUND_VARIANTS[variant % GROUND_VARIANT_COUNT];
-  const drawing = [
-    drawLine(repeatPath(GRASS_TUFT, tufts), 1.3, grassColor),
-    hasFlowers && flowers && drawGroundFlowers(flowers, petalColor),
-  ];
+  const drawing = getCachedLayers(
+    ['ground', variant, hasFlowers, grassColor],
+    () => [
+      drawLine(repeatPath(GRASS_TUFT, tufts), 1.3, grassColor),
+      hasFlowers && flowers && drawGroundFlowers(flowers, petalColor),
+    ],
+  );
   return <Canvas size={size} drawing={drawing} />;
 });
 

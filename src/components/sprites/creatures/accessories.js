@@ -177,10 +177,10 @@ export const ACCESSORY_ART = {
   game: () => [
     drawDetail(
       traceSymmetric('M0 -3.5L4.5 -4C9 -4 10.5 7 6.5 7Q4.5 7 3 4L0 4'),
-      FILLS.purple,
+      FILLS.white,
     ),
     drawLine('M-6.3 0.3L-2.3 0.3M-4.3 -1.7L-4.3 2.3', 1.4),
-    drawPatch(traceDots([3, 1.2, 1.2], [5.5, -0.8, 1.2]), FILLS.paleYellow),
+    drawPatch(traceDots([3, 1.2, 1.2], [5.5, -0.8, 1.2]), FILLS.red),
   ],
   art: () => [
     drawDetail(

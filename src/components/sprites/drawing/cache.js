@@ -1,6 +1,6 @@
 import {flattenLayers} from './layers';
 
-// Several screenfuls of sprites, at under 10 kB of path data for most.
+// Holds the distinct sprites of several screens of garden.
 const MAX_ENTRY_COUNT = 300;
 
 const layersByKey = new Map();
