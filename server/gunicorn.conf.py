@@ -4,8 +4,10 @@ from config.logs import LOGGING
 
 wsgi_app = "config.wsgi:application"
 worker_class = "gthread"
-workers = int(os.environ.get("WEB_CONCURRENCY", "2"))
-threads = 4
+workers = int(os.environ.get("WEB_CONCURRENCY", "4"))
+# Python's sqlite3 module releases the GIL for each value that it fetches, so more threads
+# mostly contend for the GIL. Add workers instead.
+threads = 2
 control_socket_disable = True
 
 logconfig_dict = LOGGING

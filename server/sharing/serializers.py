@@ -5,7 +5,7 @@ from django.utils import timezone
 from rest_framework import serializers
 
 from sharing.errors import ERROR_CODES
-from sharing.fields import Base64Field, CanonicalUUIDField, EnumField, InstantField
+from sharing.fields import Base64Field, CanonicalUUIDField, EnumField, InstantField, encode_base64
 from sharing.models import (
     MAX_CONTENT_BYTE_LENGTH,
     MAX_LIFETIME,
@@ -57,6 +57,15 @@ class GardenResponseSerializer(serializers.Serializer[Any]):
     ciphertext = Base64Field(max_bytes=MAX_RESPONSE_BYTE_LENGTH)
     nonce = Base64Field(min_bytes=NONCE_BYTE_LENGTH, max_bytes=NONCE_BYTE_LENGTH)
     createdAt = InstantField(source="created_at", read_only=True)
+
+    def to_representation(self, response: Any) -> dict[str, str]:
+        # The inherited per-field dispatch takes a quarter of the time of a 100-response list.
+        return {
+            "id": str(response.id),
+            "ciphertext": encode_base64(response.ciphertext),
+            "nonce": encode_base64(response.nonce),
+            "createdAt": response.created_at.isoformat().replace("+00:00", "Z"),
+        }
 
 
 class ShareCardReceiptSerializer(serializers.Serializer[ShareCard]):

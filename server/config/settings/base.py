@@ -14,6 +14,7 @@ INSTALLED_APPS = ["rest_framework", "drf_spectacular", "sharing", "links"]
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
     "config.middleware.disable_caching",
+    "config.middleware.collect_garbage_by_volume",
     "django.middleware.common.CommonMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",

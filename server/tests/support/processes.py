@@ -95,7 +95,7 @@ def start_module(arguments, environment, log_path):
 
 @contextmanager
 def start_gunicorn(environment, log_path):
-    arguments = ["gunicorn", "--bind", "127.0.0.1:0"]
+    arguments = ["gunicorn", "--bind", "127.0.0.1:0", "--workers", "2", "--threads", "4"]
     with start_module(arguments, environment, log_path) as processes:
         processes.wait_for_log("Booting worker")
         server = Gunicorn(re.search(r"Listening at: (\S+)", processes.read_log())[1], processes)
