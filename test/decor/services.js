@@ -1,3 +1,6 @@
+import {FakeBilling} from '../../dev/decor/FakeBilling';
+import {FakePhotos} from './FakePhotos';
+
 export function createDecorServices() {
-  return {};
+  return {billing: new FakeBilling(), photos: new FakePhotos()};
 }
