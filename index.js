@@ -10,8 +10,8 @@ import {dialogs} from './src/platform/dialogs';
 import {documents} from './src/platform/documents';
 import {haptics} from './src/platform/haptics';
 import {keychain} from './src/platform/keychain';
-import {getDeviceLanguage} from './src/platform/language';
 import {links} from './src/platform/links';
+import {getDeviceLocale} from './src/platform/locale';
 import {location} from './src/platform/location';
 import {MenuView} from './src/platform/menu_view';
 import {notifier} from './src/platform/notifier';
@@ -21,7 +21,8 @@ import {storage} from './src/platform/storage';
 import {App} from './src/screens/App';
 import {createStoreLoader} from './src/stores/RootStore';
 
-setLanguage(getDeviceLanguage());
+const locale = getDeviceLocale();
+setLanguage(locale.language, locale);
 
 const loadStore = createStoreLoader({
   api: createApiClient(),

@@ -11,6 +11,9 @@ for (const directory of ['server', 'build', 'test-results']) {
   );
 }
 
+// The address is inlined at build time, and Metro's cache key omits it.
+config.cacheVersion += process.env.EXPO_PUBLIC_SERVER_URL ?? '';
+
 // Required on use, so that release bundles build without dev/.
 config.server.enhanceMiddleware = middleware =>
   require('./dev/preview_middleware').addPreviewRoute(middleware);

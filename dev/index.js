@@ -2,7 +2,7 @@ import {registerRootComponent} from 'expo';
 import {v4} from 'uuid';
 import {setLanguage} from '../src/i18n';
 import {appState} from '../src/platform/app_state';
-import {getDeviceLanguage} from '../src/platform/language';
+import {getDeviceLocale} from '../src/platform/locale';
 import {storage} from '../src/platform/storage';
 import {App} from '../src/screens/App';
 import {createStoreLoader} from '../src/stores/RootStore';
@@ -18,8 +18,9 @@ import {createSharingServices} from './sharing/services';
 
 const parameters = new URLSearchParams(window.location.search);
 
-setLanguage(getDeviceLanguage());
-document.documentElement.lang = getDeviceLanguage();
+const locale = getDeviceLocale();
+setLanguage(locale.language, locale);
+document.documentElement.lang = locale.language;
 
 async function startPreview() {
   const services = {

@@ -1,3 +1,4 @@
+import {setTimeout} from 'node:timers/promises';
 import {
   act,
   fireEvent,
@@ -12,6 +13,13 @@ import {setLanguage} from '../src/i18n';
 import {App} from '../src/screens/App';
 import {DateTimePicker} from './reminders/date_time_picker';
 import {createTestStore, waitForNextTask} from './store';
+
+// The tab navigator sets state after a mocked animation and then a timer.
+async function waitForTabTransition() {
+  for (const delayMs of [16, 32]) {
+    await act(() => setTimeout(delayMs));
+  }
+}
 
 /**
  * Renders the whole app, on the Garden tab. It takes the options of
@@ -37,11 +45,17 @@ export async function renderApp({
     </>,
   );
   await act(waitForNextTask);
+  await waitForTabTransition();
   return {...context, user: userEvent.setup()};
 }
 
 export function pressButton(user, name) {
   return user.press(screen.getByRole('button', {name}));
+}
+
+export async function openTab(user, name) {
+  await pressButton(user, name);
+  await waitForTabTransition();
 }
 
 export function pressDialogButton(user, name) {

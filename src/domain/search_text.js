@@ -3,6 +3,9 @@
 const IGNORED_PATTERN =
   /[\u0300-\u036f]|[\ufe00-\ufe0f]|[\u00ad\u200b\u2060\ufeff]/g;
 
+// A voicing mark typed on its own (゛) decomposes with a space before it.
+const VOICING_SPACE_PATTERN = / (?=\u3099|\u309a)/g;
+
 const KATAKANA_PATTERN = /[\u30a1-\u30f6\u30fd\u30fe]/g;
 const KATAKANA_OFFSET = 0x60;
 
@@ -40,6 +43,7 @@ export function normalizeSearchText(text) {
     .normalize('NFKD')
     .toLowerCase()
     .replace(IGNORED_PATTERN, '')
+    .replace(VOICING_SPACE_PATTERN, '')
     .normalize('NFC')
     .replace(VARIANT_PATTERN, variant => PLAIN_FORMS[variant])
     .replace(KATAKANA_PATTERN, kana =>

@@ -8,6 +8,8 @@ import {JA_MESSAGES} from './ja';
 
 export const LANGUAGES = ['en', 'ja'];
 
+const TWELVE_HOUR_FORMATS = {en: 'h:mm A', ja: 'Ah:mm'};
+
 const i18next = createInstance();
 
 i18next.init({
@@ -18,10 +20,21 @@ i18next.init({
   interpolation: {escapeValue: false},
 });
 
-/** Sets the language of messages and dates; call it before the first render. */
-export function setLanguage(language) {
+/**
+ * Sets the language of messages and dates; call it before the first render.
+ * `firstWeekday` is 0 for Sunday.
+ */
+export function setLanguage(
+  language,
+  {firstWeekday = 0, uses24HourClock = language === 'ja'} = {},
+) {
   i18next.changeLanguage(language);
-  moment.locale(language);
+  moment.updateLocale(language, {
+    week: {dow: firstWeekday},
+    longDateFormat: {
+      LT: uses24HourClock ? 'HH:mm' : TWELVE_HOUR_FORMATS[language],
+    },
+  });
 }
 
 export const t = i18next.t.bind(i18next);

@@ -14,6 +14,8 @@ import {Touchable} from '../controls/touchable';
 import {IdleCreature} from './idle_creature';
 import {NameTag} from './name_tag';
 
+export const GATHERING_COLUMN_COUNT = 3;
+
 const SPRITE_SIZE = 76;
 const ARRIVAL_DURATION_MS = 450;
 const ARRIVAL_DISTANCE = 140;
@@ -52,16 +54,14 @@ export const GatheringCreature = memo(function GatheringCreature({
   const side = hashString(note.id) % 2 === 0 ? -1 : 1;
   const getPose = selectPoseFunction(note);
 
-  // The list recycles its cells, so the arrival restarts for each new note.
   useEffect(() => {
-    remaining.set(1);
     remaining.set(
       withTiming(0, {
         duration: ARRIVAL_DURATION_MS,
         easing: Easing.out(Easing.quad),
       }),
     );
-  }, [note.id, remaining]);
+  }, [remaining]);
 
   const arrivalStyle = useAnimatedStyle(() => {
     const {y, degrees} = getPose(remaining.get());
@@ -94,6 +94,7 @@ export const GatheringCreature = memo(function GatheringCreature({
 
 const styles = StyleSheet.create({
   cell: {
+    width: `${100 / GATHERING_COLUMN_COUNT}%`,
     alignItems: 'center',
     paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.sm,

@@ -18,6 +18,9 @@ import {
   isBlinking,
 } from './idle_motion';
 
+// These are drawn in profile, facing left, and turn round to go right.
+const PROFILE_SPECIES = ['cat', 'hedgehog', 'turtle', 'snail', 'bee'];
+
 function selectPoseFunction({species, stage}) {
   if (stage === 'egg') {
     return getEggPose;
@@ -30,14 +33,18 @@ export function IdleCreature({appearance, size, seed}) {
   const clock = useAnimationClock();
   const phaseSeconds = (hashString(seed) % 6000) / 100;
   const getPose = selectPoseFunction(appearance);
+  const isInProfile = PROFILE_SPECIES.includes(appearance.species);
 
   const bodyStyle = useAnimatedStyle(() => {
-    const {x, y, degrees, stretch} = getPose(clock.get() + phaseSeconds);
+    const {x, y, degrees, stretch, isHeadingRight} = getPose(
+      clock.get() + phaseSeconds,
+    );
     return {
       transform: [
         {translateX: x * size},
         {translateY: y * size},
         {rotate: `${degrees}deg`},
+        {scaleX: isInProfile && isHeadingRight ? -1 : 1},
         {scaleY: stretch},
       ],
     };

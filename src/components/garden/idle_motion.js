@@ -10,14 +10,15 @@ const BLINK_DURATION_S = 0.14;
 export function getWalkerPose(seconds) {
   'worklet';
   // Clipping the wave makes a rest at each end of the stroll.
-  const wave = 2 * Math.sin((2 * Math.PI * seconds) / STROLL_PERIOD_S);
-  const position = Math.max(-1, Math.min(1, wave));
+  const angle = (2 * Math.PI * seconds) / STROLL_PERIOD_S;
+  const position = Math.max(-1, Math.min(1, 2 * Math.sin(angle)));
   const step = Math.sin(position * 3 * Math.PI);
   return {
     x: STROLL_RANGE * position,
     y: -0.05 * Math.abs(step),
     degrees: 4 * step,
     stretch: 1 + 0.015 * Math.sin(2.2 * seconds),
+    isHeadingRight: Math.cos(angle) > 0,
   };
 }
 
@@ -28,6 +29,7 @@ export function getFlierPose(seconds) {
     y: -0.05 - 0.04 * Math.sin(2.4 * seconds),
     degrees: 3 * Math.cos(0.7 * seconds),
     stretch: 1,
+    isHeadingRight: Math.cos(0.7 * seconds) > 0,
   };
 }
 
@@ -39,6 +41,7 @@ export function getEggPose(seconds) {
     y: 0,
     degrees: 8 * Math.sin(burst * Math.PI) * Math.sin(burst * 5 * Math.PI),
     stretch: 1,
+    isHeadingRight: false,
   };
 }
 

@@ -1,11 +1,13 @@
-import {FlashList} from '@shopify/flash-list';
 import {observer} from 'mobx-react';
 import {useCallback, useState} from 'react';
-import {View} from 'react-native';
+import {FlatList, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AppText} from '../../components/controls/app_text';
 import {AnimationClock} from '../../components/garden/animation_clock';
-import {GatheringCreature} from '../../components/garden/gathering_creature';
+import {
+  GATHERING_COLUMN_COUNT,
+  GatheringCreature,
+} from '../../components/garden/gathering_creature';
 import {useGrassColors} from '../../components/garden/use_grass';
 import {SearchHeader} from '../../components/header/search_header';
 import {WhistleSprite} from '../../components/sprites/whistle_icon';
@@ -14,8 +16,6 @@ import {useStore} from '../../stores/context';
 import {createStylesHook, RADIUS, SPACING} from '../../theme';
 import {useAnnouncement} from '../../utils/use_announcement';
 import {useOpenNote} from '../../utils/use_open_note';
-
-const COLUMN_COUNT = 3;
 
 function describeResult({matches, hasMore, isComplete}) {
   if (!isComplete) {
@@ -57,15 +57,18 @@ export const WhistleSearchScreen = observer(function WhistleSearchScreen() {
         </View>
       ) : (
         <AnimationClock>
-          <FlashList
+          {/* FlashList 2.3 throws when its data shrinks in quick succession. */}
+          <FlatList
             testID="search-matches"
             data={result.matches}
             keyExtractor={note => note.id}
             renderItem={renderMatch}
-            numColumns={COLUMN_COUNT}
+            numColumns={GATHERING_COLUMN_COUNT}
             keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
-            maintainVisibleContentPosition={{disabled: true}}
+            initialNumToRender={4}
+            maxToRenderPerBatch={2}
+            windowSize={3}
             contentContainerStyle={{
               paddingHorizontal: SPACING.sm,
               paddingBottom: insets.bottom + SPACING.lg,
