@@ -1,10 +1,9 @@
 from collections.abc import Mapping
+from io import BytesIO
 from typing import IO, Any
 
 from rest_framework.exceptions import ParseError
 from rest_framework.parsers import JSONParser
-
-INVALID_STRUCTURE_MESSAGE = "The body must be a JSON object without nested objects or arrays."
 
 
 class FlatJSONParser(JSONParser):
@@ -16,13 +15,10 @@ class FlatJSONParser(JSONParser):
         media_type: str | None = None,
         parser_context: Mapping[str, Any] | None = None,
     ) -> dict[str, Any]:
-        try:
-            # The request's charset parameter could otherwise select any Python codec.
-            body = super().parse(stream, media_type, {"encoding": "utf-8"})
-        except RecursionError:
-            raise ParseError(INVALID_STRUCTURE_MESSAGE) from None
-        if not isinstance(body, dict):
-            raise ParseError(INVALID_STRUCTURE_MESSAGE)
-        if any(isinstance(value, dict | list) for value in body.values()):
-            raise ParseError(INVALID_STRUCTURE_MESSAGE)
-        return body
+        body = stream.read().lstrip()
+        # No valid field value contains a bracket, so nesting is refused before the decoder can
+        # exceed the recursion limit or allocate half a million lists.
+        if not body.startswith(b"{") or body.count(b"{") > 1 or b"[" in body:
+            raise ParseError("The body must be a JSON object without nested objects or arrays.")
+        # The request's charset parameter could otherwise select any Python codec.
+        return super().parse(BytesIO(body), media_type, {"encoding": "utf-8"})
