@@ -2,7 +2,7 @@ from collections import Counter
 from concurrent.futures import ThreadPoolExecutor
 from threading import Barrier
 
-from tests.support.builders import build_response_payload, create_garden
+from tests.support.builders import build_response_payload, create_garden, create_responses
 from tests.support.processes import TIMEOUT_SECONDS
 
 
@@ -37,3 +37,13 @@ def test_one_id_sent_to_many_gardens_is_stored_once(gunicorn):
     submissions = [(create_garden(), payload) for _ in range(20)]
 
     assert post_concurrently(gunicorn, submissions) == {201: 1, 400: 19}
+
+
+def test_one_response_takes_the_last_unit_of_capacity(gunicorn):
+    # A garden fills once, so one round can pass without a lock by chance.
+    for _ in range(15):
+        garden = create_garden(capacity="small")
+        create_responses(garden, 9)
+        submissions = [(garden, build_response_payload()) for _ in range(8)]
+
+        assert post_concurrently(gunicorn, submissions) == {201: 1, 409: 7}

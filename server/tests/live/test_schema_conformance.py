@@ -2,6 +2,7 @@
 
 from urllib.parse import urlsplit
 
+import pytest
 import schemathesis
 from django.utils.encoding import force_bytes
 from schemathesis.checks import not_a_server_error
@@ -12,7 +13,15 @@ from schemathesis.specs.openapi.checks import (
     status_code_conformance,
 )
 
-from tests.support.builders import create_card, create_garden, create_response, sign_request
+from tests.support.builders import (
+    build_card_payload,
+    build_garden_payload,
+    build_response_payload,
+    create_card,
+    create_garden,
+    create_response,
+    sign_request,
+)
 from tests.support.processes import PROXY_HEADERS, SERVER_DIRECTORY, TIMEOUT_SECONDS
 
 CHECKS = [
@@ -40,7 +49,7 @@ def add_signature(request):
 
 
 def validate_case(case, gunicorn, auth=None):
-    case.call_and_validate(
+    return case.call_and_validate(
         base_url=gunicorn.url,
         headers=PROXY_HEADERS,
         checks=CHECKS,
@@ -66,3 +75,20 @@ def test_signed_request_for_stored_rows_conforms(case, gunicorn):
     case.path_parameters = {name: str(stored_ids[name]) for name in case.path_parameters}
 
     validate_case(case, gunicorn, auth=add_signature)
+
+
+@pytest.mark.parametrize(
+    ("path", "build_payload"),
+    [
+        ("/gardens", build_garden_payload),
+        ("/gardens/{gardenId}/responses", build_response_payload),
+        ("/cards", build_card_payload),
+    ],
+)
+def test_successful_creation_conforms(gunicorn, garden, path, build_payload):
+    """A generated body seldom has both a valid expiry and valid byte lengths."""
+    case = schema[path]["POST"].Case(
+        path_parameters={"gardenId": str(garden.id)}, body=build_payload()
+    )
+
+    assert validate_case(case, gunicorn).status_code == 201
