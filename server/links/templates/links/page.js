@@ -1,5 +1,3 @@
-/* eslint-env browser */
-
 const PATH_PATTERN = /^\/[gc]\/[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/;
 // 32 bytes in base58. Mail scanners rewrite "#" as "%23", and some encode that again.
 const KEY_PATTERN = /(?:#|%(?:25)*23)([1-9A-HJ-NP-Za-km-z]{32,44})/;
