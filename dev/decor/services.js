@@ -1,4 +1,4 @@
-import {getDeviceLanguage} from '../../src/platform/language';
+import {getDeviceLocale} from '../../src/platform/locale';
 import {FakeBilling} from './FakeBilling';
 import {createBrowserPhotos} from './photos';
 
@@ -20,7 +20,7 @@ export function createDecorServices(parameters) {
     receipts: JSON.parse(localStorage.getItem(RECEIPTS_KEY) ?? '{}'),
     onChangeReceipts: receipts =>
       localStorage.setItem(RECEIPTS_KEY, JSON.stringify(receipts)),
-    language: getDeviceLanguage(),
+    language: getDeviceLocale().language,
   });
   BILLING_SWITCHES[parameters.get('billing')]?.(billing);
   return {billing, photos: createBrowserPhotos()};
