@@ -26,6 +26,13 @@ export function splitLines(text) {
     .filter(line => line !== '');
 }
 
+/** Returns the first line of `text` that is not blank, and the text after it. */
+export function splitFirstLine(text) {
+  const content = text.trim();
+  const [firstLine] = content.split(LINE_BREAK_PATTERN, 1);
+  return [firstLine.trim(), content.slice(firstLine.length).trim()];
+}
+
 // Recipes write quantities as "(2) cans", so only 1, 2, 3 … is a numbering.
 function hasParenthesizedNumbering(lines) {
   return lines
