@@ -1,4 +1,7 @@
+import {t} from '../../i18n';
 import {NoteEditorScreen} from './NoteEditor';
+import {StaplesScreen} from './Staples';
+import {TrashScreen} from './Trash';
 
 export const EDITOR_ROUTES = [
   {
@@ -6,5 +9,15 @@ export const EDITOR_ROUTES = [
     component: NoteEditorScreen,
     getId: ({params}) => params.noteId,
     options: {title: ''},
+  },
+  {
+    name: 'Staples',
+    component: StaplesScreen,
+    options: () => ({title: t('editor.staples.title')}),
+  },
+  {
+    name: 'Trash',
+    component: TrashScreen,
+    options: () => ({title: t('editor.trash.title')}),
   },
 ];

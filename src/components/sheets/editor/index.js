@@ -1,1 +1,3 @@
-export const EDITOR_SHEETS = {};
+import {StaplesSheet} from './staples_sheet';
+
+export const EDITOR_SHEETS = {staples: StaplesSheet};

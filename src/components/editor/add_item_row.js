@@ -1,0 +1,81 @@
+import {useNavigation} from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import {Keyboard, StyleSheet, View} from 'react-native';
+import {SheetManager} from 'react-native-actions-sheet';
+import {t} from '../../i18n';
+import {SPACING, useTheme} from '../../theme';
+import {Button} from '../controls/button';
+import {IconButton} from '../controls/icon_button';
+import {EditorInput} from '../keyboard/editor_input';
+import {useFieldTracker} from '../keyboard/FieldTracker';
+import {useList} from './list_context';
+import {CHECKBOX_SIZE, ROW_LEADING_WIDTH, ROW_MIN_HEIGHT} from './list_row';
+
+export function AddItemRow({autoFocus}) {
+  const {colors} = useTheme();
+  const navigation = useNavigation();
+  const tracker = useFieldTracker();
+  const {listEditor} = useList();
+
+  function submitDraft() {
+    listEditor.submitDraft();
+    tracker.mainField.focus();
+  }
+
+  function showStaples() {
+    Keyboard.dismiss();
+    SheetManager.show('staples', {
+      payload: {listEditor, onEdit: () => navigation.navigate('Staples')},
+    });
+  }
+
+  return (
+    <View style={styles.row}>
+      <IconButton
+        icon={Plus}
+        size={CHECKBOX_SIZE}
+        color="accentText"
+        label={t('editor.list.addToList')}
+        style={styles.addButton}
+        onPress={submitDraft}
+      />
+      <EditorInput
+        isMain
+        autoFocus={autoFocus}
+        label={t('editor.list.addItem')}
+        placeholder={t('editor.list.addItem')}
+        returnKeyType="next"
+        scrollEnabled
+        containerStyle={styles.field}
+        style={styles.input}
+        getText={() => listEditor.draftText}
+        onChangeText={text => listEditor.setDraftText(text)}
+        onSubmit={submitDraft}
+      />
+      <Button
+        label={t('editor.staples.title')}
+        variant="plain"
+        isCompact
+        style={[styles.staplesButton, {backgroundColor: colors.card}]}
+        onPress={showStaples}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: ROW_MIN_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: SPACING.lg,
+  },
+  addButton: {
+    width: ROW_LEADING_WIDTH,
+    alignItems: 'flex-start',
+    paddingLeft: SPACING.xl,
+  },
+  field: {flex: 1, marginRight: SPACING.sm},
+  input: {maxHeight: 2 * ROW_MIN_HEIGHT, paddingVertical: SPACING.lg},
+  staplesButton: {maxWidth: '45%'},
+});

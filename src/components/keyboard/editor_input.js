@@ -1,0 +1,151 @@
+import {reaction} from 'mobx';
+import {observer} from 'mobx-react';
+import {useEffect, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {getWrapIndexes} from '../../domain/caret';
+import {AppText} from '../controls/app_text';
+import {AppTextInput} from '../controls/text_field';
+import {EditorField} from './EditorField';
+import {useFieldTracker} from './FieldTracker';
+import {useClearInput} from './use_clear_input';
+
+/** An input does not report where its lines wrap; a Text of its size does. */
+const WrapMeasurer = observer(function WrapMeasurer({field, style}) {
+  if (useFieldTracker().measuredField !== field) {
+    return null;
+  }
+  return (
+    <AppText
+      aria-hidden
+      style={[style, styles.measurer]}
+      onTextLayout={({nativeEvent}) => {
+        field.wrapIndexes = getWrapIndexes(nativeEvent.lines);
+      }}>
+      {field.text}
+    </AppText>
+  );
+});
+
+/**
+ * A field of the editor, which the cursor stick can drive. It is always
+ * multiline, because a single-line input drops the line breaks of a paste.
+ *
+ * `getText()` returns the stored text, and is observed. Nothing is written
+ * into the input while the two agree; when a change is refused or rewritten,
+ * the input is made to show the stored text.
+ *
+ * With `onSubmit`, Return calls it and leaves the keyboard open.
+ */
+export function EditorInput({
+  getText,
+  onChangeText,
+  onSubmit,
+  onBlur,
+  isMain = false,
+  autoFocus = false,
+  initialSelection,
+  containerStyle,
+  style,
+  ...props
+}) {
+  const tracker = useFieldTracker();
+  const [field] = useState(() => new EditorField(getText()));
+  const clearInput = useClearInput(field.inputRef);
+  const [mount, setMount] = useState({
+    key: 0,
+    autoFocus,
+    selection: initialSelection,
+  });
+
+  function showStoredText() {
+    const text = getText();
+    if (text === field.text) {
+      return;
+    }
+    field.resetText(text);
+    tracker.setMeasuredField(null);
+    if (text === '') {
+      clearInput();
+    } else {
+      const isFocused = tracker.focusedField === field;
+      setMount(({key}) => ({
+        key: key + 1,
+        autoFocus: isFocused,
+        selection: isFocused ? field.selection : undefined,
+      }));
+    }
+  }
+
+  function handleChangeText(text) {
+    // Some Android keyboards insert a line break instead of submitting.
+    const isReturn =
+      onSubmit && text !== field.text && text.replace('\n', '') === field.text;
+    field.recordText(text);
+    tracker.setMeasuredField(null);
+    if (isReturn) {
+      onSubmit();
+    } else {
+      onChangeText?.(text);
+    }
+    // After Return in a filled field the focus is on its way to another one,
+    // and the line break is removed once it has left.
+    if (!isReturn || getText() === '') {
+      showStoredText();
+    }
+  }
+
+  function handleBlur() {
+    tracker.recordBlur(field);
+    showStoredText();
+    onBlur?.();
+  }
+
+  useEffect(() => reaction(getText, showStoredText));
+
+  useEffect(
+    () => tracker.registerField(field, {isMain}),
+    [field, isMain, tracker],
+  );
+
+  useEffect(() => {
+    if (mount.selection) {
+      field.select(mount.selection.start, mount.selection.end);
+    }
+  }, [field, mount]);
+
+  return (
+    <View style={containerStyle}>
+      <AppTextInput
+        key={mount.key}
+        ref={field.inputRef}
+        initialText={field.text}
+        autoFocus={mount.autoFocus}
+        multiline
+        scrollEnabled={false}
+        submitBehavior={onSubmit ? 'submit' : 'newline'}
+        style={[styles.input, style]}
+        onChangeText={handleChangeText}
+        onSubmitEditing={() => onSubmit?.()}
+        onSelectionChange={({nativeEvent}) =>
+          field.recordSelection(nativeEvent.selection)
+        }
+        onFocus={() => tracker.recordFocus(field)}
+        onBlur={handleBlur}
+        {...props}
+      />
+      <WrapMeasurer field={field} style={style} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {paddingHorizontal: 0, paddingVertical: 0, textAlignVertical: 'top'},
+  measurer: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    opacity: 0,
+    pointerEvents: 'none',
+  },
+});
