@@ -59,6 +59,7 @@ const ListHeader = memo(function ListHeader() {
     <View ref={rowScroller.headerRef} collapsable={false}>
       <TitleField
         noteId={noteId}
+        onFocus={() => rowScroller.setTarget(null)}
         onPasteLines={(title, lines) => listEditor.pasteItems(lines, title)}
       />
       <View style={styles.familyList}>

@@ -1,17 +1,17 @@
 import {StyleSheet, View} from 'react-native';
+import {hasLineBreak, splitFirstLine} from '../../domain/list_items';
 import {t} from '../../i18n';
 import {useStore} from '../../stores/context';
 import {MIN_TOUCH_SIZE, SPACING, TYPOGRAPHY} from '../../theme';
 import {EditorInput} from '../keyboard/editor_input';
 import {useFieldTracker} from '../keyboard/FieldTracker';
 import {ScheduleChips} from '../reminders/schedule_chips';
-import {hasLineBreak, splitFirstLine} from '../../domain/list_items';
 
 /**
  * The title, with the date and reminders below it. Several pasted lines go to
  * `onPasteLines(title, otherLines)`.
  */
-export function TitleField({noteId, onPasteLines}) {
+export function TitleField({noteId, onFocus, onPasteLines}) {
   const {noteStore} = useStore();
   const tracker = useFieldTracker();
 
@@ -32,6 +32,7 @@ export function TitleField({noteId, onPasteLines}) {
         style={styles.title}
         getText={() => noteStore.getNote(noteId)?.title ?? ''}
         onChangeText={saveTitle}
+        onFocus={onFocus}
         onSubmit={() => tracker.mainField.focus()}
       />
       <ScheduleChips noteId={noteId} />

@@ -40,6 +40,7 @@ export function EditorInput({
   getText,
   onChangeText,
   onSubmit,
+  onFocus,
   onBlur,
   isMain = false,
   autoFocus = false,
@@ -94,6 +95,11 @@ export function EditorInput({
     }
   }
 
+  function handleFocus() {
+    tracker.recordFocus(field);
+    onFocus?.();
+  }
+
   function handleBlur() {
     tracker.recordBlur(field);
     showStoredText();
@@ -129,7 +135,7 @@ export function EditorInput({
         onSelectionChange={({nativeEvent}) =>
           field.recordSelection(nativeEvent.selection)
         }
-        onFocus={() => tracker.recordFocus(field)}
+        onFocus={handleFocus}
         onBlur={handleBlur}
         {...props}
       />
