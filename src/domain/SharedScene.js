@@ -1,0 +1,69 @@
+import {
+  buildGarden,
+  containsTile,
+  growGarden,
+  iterateSpawnTiles,
+} from './gardens.js';
+import {findLandmarkSite, hasScenery, listLandmarkTiles} from './scenery.js';
+
+const EMPTY_LAYOUT = {...buildGarden({}), creatures: [], placements: []};
+
+function getTileKey({tileX, tileY}) {
+  return `${tileX}:${tileY}`;
+}
+
+/**
+ * What stands on each tile of a shared garden: the creator's `layout`, which
+ * may be null, and the creature of each of `guests` on a free tile.
+ */
+export class SharedScene {
+  occupants = new Map();
+  guestTiles = [];
+
+  constructor(layout, guests) {
+    const {widthTiles, heightTiles, creatures, placements} =
+      layout ?? EMPTY_LAYOUT;
+    this.size = {widthTiles, heightTiles};
+    this.creatureCount = creatures.length + guests.length;
+    placements.forEach(placement =>
+      this.occupants.set(getTileKey(placement), {placement}),
+    );
+    creatures.forEach(creature =>
+      this.occupants.set(getTileKey(creature), {creature}),
+    );
+    this.placeGuests(guests);
+  }
+
+  placeGuests(guests) {
+    const spawnTiles = iterateSpawnTiles();
+    for (const guest of guests) {
+      let tile = spawnTiles.next().value;
+      while (this.occupants.has(getTileKey(tile))) {
+        tile = spawnTiles.next().value;
+      }
+      this.occupants.set(getTileKey(tile), {guest});
+      this.guestTiles.push(tile);
+      this.size = growGarden(this.size, tile);
+    }
+  }
+
+  /** Returns an object with a `creature`, a `placement`, a `guest` or nothing. */
+  getOccupant(tile) {
+    return this.occupants.get(getTileKey(tile)) ?? {};
+  }
+
+  /** Returns the id of the landmark whose top left tile is given, or null. */
+  findLandmarkId({tileX, tileY}) {
+    const site = findLandmarkSite(tileX, tileY);
+    const isShown =
+      site?.tileX === tileX &&
+      site.tileY === tileY &&
+      hasScenery(site.id, this.creatureCount) &&
+      listLandmarkTiles(site).every(
+        tile =>
+          containsTile(this.size, tile) &&
+          !this.occupants.has(getTileKey(tile)),
+      );
+    return isShown ? site.id : null;
+  }
+}

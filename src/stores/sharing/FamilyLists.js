@@ -1,0 +1,110 @@
+import {flow, getEnv, getRoot, isAlive, types} from 'mobx-state-tree';
+import {getToday} from '../../domain/dates';
+import {
+  listFittingRequests,
+  listPendingRequests,
+} from '../../domain/family_lists';
+import {
+  endVisit,
+  getNoteLabel,
+  isActiveNote,
+  isBlankNote,
+} from '../../domain/notes';
+import {getLastDeletionDay} from '../../domain/shared_gardens';
+import {t} from '../../i18n';
+import {RecordMap} from '../models/RecordMap';
+
+// Each record is `{id, gardenId, importedItemIds}`, under its list note's id.
+export const FAMILY_LIST_COLLECTIONS = {
+  familyLists: record =>
+    typeof record.gardenId === 'string' &&
+    Array.isArray(record.importedItemIds),
+};
+
+// Of the list, only its title is shown to the family.
+function buildFamilySurvey({title}) {
+  const label = getNoteLabel({title, body: '', items: []});
+  return {
+    type: 'list',
+    isFamilyList: true,
+    question: label
+      ? t('sharing.family.question', {title: label})
+      : t('sharing.family.untitledQuestion'),
+  };
+}
+
+/** Links between list notes and the gardens that collect their requests. */
+export const FamilyLists = types
+  .model({familyLists: RecordMap})
+  .views(self => ({
+    getFamilyGarden(noteId) {
+      const familyList = self.familyLists.get(noteId);
+      return familyList && self.getGarden(familyList.gardenId);
+    },
+    findFamilyList(gardenId) {
+      return Array.from(self.familyLists.values()).find(
+        familyList => familyList.gardenId === gardenId,
+      );
+    },
+    listPendingRequests(noteId) {
+      const {gardenId, importedItemIds} = self.familyLists.get(noteId);
+      return listPendingRequests(self.listAnswers(gardenId), importedItemIds);
+    },
+  }))
+  .actions(self => ({
+    createFamilyGarden: flow(function* (noteId) {
+      const {noteStore} = getRoot(self);
+      const gardenId = yield self.createGarden({
+        survey: buildFamilySurvey(noteStore.getNote(noteId)),
+        capacity: 'large',
+        deletionDay: getLastDeletionDay(getToday()),
+      });
+      if (!isAlive(self)) {
+        return;
+      }
+      self.familyLists.set(noteId, {id: noteId, gardenId, importedItemIds: []});
+      // A list that ends its first visit blank would be discarded.
+      const note = noteStore.getNote(noteId);
+      if (note && isBlankNote(note)) {
+        noteStore.updateNote(noteId, endVisit(note));
+      }
+    }),
+
+    /** One action, so that the items and their ids share a transaction. */
+    importFamilyRequests(gardenId) {
+      const {noteStore} = getRoot(self);
+      const familyList = self.findFamilyList(gardenId);
+      const note = familyList && noteStore.getNote(familyList.id);
+      if (!isActiveNote(note)) {
+        return;
+      }
+      const requests = listFittingRequests(
+        self.listPendingRequests(note.id),
+        note,
+      );
+      if (requests.length === 0) {
+        return;
+      }
+      const newItems = requests.map(({text, requestedBy}) => ({
+        id: getEnv(self).generateId(),
+        text,
+        checked: false,
+        requestedBy,
+      }));
+      noteStore.editNote(note.id, {items: [...note.items, ...newItems]});
+      self.familyLists.set(note.id, {
+        ...familyList,
+        importedItemIds: [
+          ...familyList.importedItemIds,
+          ...requests.map(request => request.id),
+        ],
+      });
+    },
+
+    unlinkFamilyList(gardenId) {
+      const familyList = self.findFamilyList(gardenId);
+      if (familyList) {
+        self.familyLists.delete(familyList.id);
+      }
+    },
+  }));
