@@ -13,6 +13,8 @@ const MAX_NAME_LENGTH = 40;
 const MAX_COMMENT_LENGTH = 300;
 const MAX_NOTE_LENGTH = 1000;
 
+const MAX_CHOICE_NOTE_COUNT = 30;
+
 /** A day's marks, in the order in which taps go through them. */
 export const DAY_MARKS = ['yes', 'maybe', 'no'];
 
@@ -113,15 +115,14 @@ export function getAppearanceId({species, stage, palette, outfitId}) {
   return [species, stage, palette, outfitId].join(':');
 }
 
-/** Returns the first `maxCount` different public appearances of `notes`. */
-export function listDistinctAppearances(notes, maxCount) {
-  const appearancesById = new Map();
-  for (const note of notes) {
-    const appearance = getPublicAppearance(note);
-    appearancesById.set(getAppearanceId(appearance), appearance);
-    if (appearancesById.size === maxCount) {
-      break;
-    }
-  }
+/** Returns `firstAppearance`, then the different looks of the first `notes`. */
+export function listAppearanceChoices(firstAppearance, notes) {
+  const appearances = [
+    firstAppearance,
+    ...notes.slice(0, MAX_CHOICE_NOTE_COUNT).map(getPublicAppearance),
+  ];
+  const appearancesById = new Map(
+    appearances.map(appearance => [getAppearanceId(appearance), appearance]),
+  );
   return Array.from(appearancesById.values());
 }

@@ -105,11 +105,11 @@ export const GARDEN_CONTENT_SCHEMA = v.object({
 
 /** Returns parseForm's result for the fields of the creation form. */
 export function parseSurveyForm(form) {
-  const {type, question, optionsText, startDay, endDay, dayFilter} = form;
+  const {template, question, optionsTexts, startDay, endDay, dayFilter} = form;
   return parseForm(SURVEY_SCHEMA, {
-    type,
+    type: template === 'attendance' ? 'vote' : template,
     question,
-    options: splitLines(optionsText),
+    options: splitLines(optionsTexts[template] ?? ''),
     days: listDays(startDay, endDay).filter(day =>
       WEEKDAYS_BY_FILTER[dayFilter].includes(getWeekday(day)),
     ),

@@ -54,6 +54,14 @@ export const OwnAnswers = types
       const {survey} = self.getGarden(gardenId);
       return draft ?? buildDraft(survey, sentAnswer ?? self.answerProfile);
     },
+    /** Returns parseForm's result for the draft. */
+    parseDraft(gardenId) {
+      const draft = self.getDraft(gardenId);
+      return parseForm(buildAnswerSchema(self.getGarden(gardenId).survey), {
+        ...draft,
+        items: parseDraftItems(draft, getEnv(self).generateId),
+      });
+    },
     /** A full garden still accepts a change to an answer that it holds. */
     hasRoomToAnswer(garden) {
       const {sentAnswer, isUnconfirmed} = self.getOwnAnswer(garden.id);
@@ -115,25 +123,21 @@ export const OwnAnswers = types
         updateOwnAnswer(gardenId, {draft: null});
       },
 
-      /** Sends the draft if it is valid. Resolves to its errors by field. */
+      /** Sends the draft, or resolves to false if it is invalid. */
       submitDraft: flow(function* (gardenId) {
         const garden = self.getGarden(gardenId);
-        self.editDraft(gardenId, {
-          items: parseDraftItems(self.getDraft(gardenId), generateId),
-        });
-        const {output: answer, errors} = parseForm(
-          buildAnswerSchema(garden.survey),
-          self.getDraft(gardenId),
-        );
-        if (answer) {
-          yield self.sendAnswer(
-            garden,
-            garden.survey.isFamilyList
-              ? addEarlierRequests(gardenId, answer)
-              : answer,
-          );
+        const answer = self.parseDraft(gardenId).output;
+        if (!answer) {
+          return false;
         }
-        return errors;
+        self.editDraft(gardenId, {items: answer.items ?? []});
+        yield self.sendAnswer(
+          garden,
+          garden.survey.isFamilyList
+            ? addEarlierRequests(gardenId, answer)
+            : answer,
+        );
+        return true;
       }),
 
       sendAnswer: flow(function* (garden, answer) {
@@ -145,6 +149,8 @@ export const OwnAnswers = types
               name: answer.name,
               appearance: answer.appearance,
             });
+            // A creator's own answer shows in the results at once.
+            self.pollGarden(garden.id);
           }
         } catch (error) {
           // A full garden refuses only a response id that it does not hold.

@@ -1,7 +1,6 @@
 import {observable} from 'mobx';
 import {flow, getEnv, getRoot, isAlive, types} from 'mobx-state-tree';
 import {buildNote, endVisit} from '../../domain/notes';
-import {buildCard} from '../../domain/shared_content';
 
 /** Incoming links, and the share cards that they may lead to. */
 export const ShareLinks = types
@@ -28,10 +27,9 @@ export const ShareLinks = types
       return self.encryptedApi.getGardenUrl(gardenId);
     },
 
-    /** Resolves to the link of a snapshot of the note as it is now. */
-    createCard(noteId) {
-      const note = getRoot(self).noteStore.getNote(noteId);
-      return self.encryptedApi.createCard(buildCard(note));
+    /** Uploads the result of buildCard, and resolves to its link. */
+    createCard(card) {
+      return self.encryptedApi.createCard(card);
     },
 
     fetchCard({id, key}) {

@@ -53,6 +53,14 @@ export const SharedGardens = types
     isClosed(garden) {
       return garden.isGone || self.getRemainingMs(garden) <= 0;
     },
+    /** Returns whether this phone can invite to, enlarge and delete `garden`. */
+    canManage(garden) {
+      return (
+        garden.role === 'creator' &&
+        !self.isClosed(garden) &&
+        self.syncErrors.get(garden.id)?.code !== 'missing_key'
+      );
+    },
     /** Returns the notes of one of the user's own gardens. */
     listSourceNotes(sourceGardenId) {
       return getRoot(self).noteStore.activeNotes.filter(
@@ -195,6 +203,8 @@ export const SharedGardens = types
       /** Never rejects: a failure goes to `syncErrors`. */
       refreshGarden: flow(function* (gardenId) {
         const garden = self.getGarden(gardenId);
+        // Requests wait in the cache while their list is full or in the trash.
+        self.importFamilyRequests(gardenId);
         if (!garden || garden.isGone) {
           return;
         }
@@ -206,6 +216,18 @@ export const SharedGardens = types
           applyChanges(gardenId, changes);
         }
       }),
+
+      /** An invitee's refresh downloads the layout, so it needs a reason. */
+      pollGarden(gardenId) {
+        const garden = self.getGarden(gardenId);
+        if (
+          garden?.role === 'creator' ||
+          self.syncErrors.has(gardenId) ||
+          (garden && !self.canAnswer(garden))
+        ) {
+          self.refreshGarden(gardenId);
+        }
+      },
 
       enlargeGarden: flow(function* (gardenId, capacity) {
         const request = self.encryptedApi.enlargeGarden(gardenId, capacity);

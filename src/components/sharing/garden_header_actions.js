@@ -1,0 +1,35 @@
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import {observer} from 'mobx-react';
+import {StyleSheet, View} from 'react-native';
+import {SheetManager} from 'react-native-actions-sheet';
+import {t} from '../../i18n';
+import {useStore} from '../../stores/context';
+import {IconButton} from '../controls/icon_button';
+import {Menu} from '../controls/menu';
+import {useGardenActions} from './use_garden_actions';
+
+export const GardenHeaderActions = observer(function GardenHeaderActions({
+  garden,
+}) {
+  const {sharingStore} = useStore();
+  const {enlargeActions, keepActions, deleteAction} = useGardenActions(garden);
+  return (
+    <View style={styles.actions}>
+      {sharingStore.canManage(garden) && (
+        <IconButton
+          icon={UserPlus}
+          label={t('sharing.invite.title')}
+          onPress={() =>
+            SheetManager.show('invite', {payload: {gardenId: garden.id}})
+          }
+        />
+      )}
+      <Menu
+        label={t('sharing.garden.options')}
+        actions={[...keepActions, ...enlargeActions, deleteAction]}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({actions: {flexDirection: 'row'}});

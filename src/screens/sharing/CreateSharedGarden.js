@@ -1,0 +1,141 @@
+import {usePreventRemove} from '@react-navigation/native';
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {AppText} from '../../components/controls/app_text';
+import {Button} from '../../components/controls/button';
+import {DateField} from '../../components/controls/date_field';
+import {ScrollScreen} from '../../components/controls/scroll_screen';
+import {ChoiceChips} from '../../components/sharing/choice_chips';
+import {SourceGardenFields} from '../../components/sharing/create/source_garden_fields';
+import {SurveyFields} from '../../components/sharing/create/survey_fields';
+import {describeError} from '../../components/sharing/error_text';
+import {RequestError} from '../../components/sharing/request_error';
+import {confirmDeletion} from '../../components/sharing/use_garden_actions';
+import {useRequest} from '../../components/sharing/use_request';
+import {addDays, getToday} from '../../domain/dates';
+import {
+  CAPACITIES,
+  getLastDeletionDay,
+  parseSurveyForm,
+} from '../../domain/shared_gardens';
+import {t} from '../../i18n';
+import {useServices, useStore} from '../../stores/context';
+import {useGardenRedirect} from './use_garden_redirect';
+
+const DEFAULT_WINDOW_DAY_COUNT = 14;
+const DEFAULT_LIFETIME_DAYS = 30;
+
+function buildInitialForm() {
+  const today = getToday();
+  return {
+    template: 'datepick',
+    question: '',
+    optionsTexts: {vote: '', attendance: t('sharing.create.attendanceOptions')},
+    startDay: addDays(today, 1),
+    endDay: addDays(today, DEFAULT_WINDOW_DAY_COUNT),
+    dayFilter: 'all',
+    capacity: 'medium',
+    deletionDay: addDays(today, DEFAULT_LIFETIME_DAYS),
+    sourceGardenId: null,
+  };
+}
+
+function hasTypedText({question, optionsTexts}) {
+  return (
+    `${question}${optionsTexts.vote}`.trim() !== '' ||
+    optionsTexts.attendance !== t('sharing.create.attendanceOptions')
+  );
+}
+
+export function CreateSharedGardenScreen({navigation, route}) {
+  const {sharingStore} = useStore();
+  const {dialogs} = useServices();
+  const {isBusy, error, runRequest} = useRequest();
+  const [form, setForm] = useState(buildInitialForm);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [gardenId, setGardenId] = useState(null);
+  const {capacity, deletionDay, sourceGardenId} = form;
+  const {output: survey, errors} = parseSurveyForm(form);
+
+  // Only the screen that lists a garden's notes sets `reviewedGardenId`.
+  const areNotesReadable = route.params?.reviewedGardenId === sourceGardenId;
+  const clearReview = () => navigation.setParams({reviewedGardenId: undefined});
+
+  usePreventRemove(hasTypedText(form) && !gardenId, async ({data}) => {
+    if (await confirmDeletion(dialogs, 'discard')) {
+      navigation.dispatch(data.action);
+    }
+  });
+  useGardenRedirect(gardenId);
+
+  function editForm(changes) {
+    setForm(previousForm => ({...previousForm, ...changes}));
+  }
+
+  function selectSourceGarden(id) {
+    clearReview();
+    editForm({sourceGardenId: id});
+  }
+
+  function reviewNotes() {
+    navigation.navigate('ReviewSharedNotes', {sourceGardenId});
+  }
+
+  async function createGarden() {
+    setIsSubmitted(true);
+    if (survey) {
+      const fields = {capacity, deletionDay, sourceGardenId, areNotesReadable};
+      setGardenId(await sharingStore.createGarden({survey, ...fields}));
+    }
+  }
+
+  return (
+    <ScrollScreen>
+      <SurveyFields
+        form={form}
+        errors={isSubmitted ? errors : {}}
+        onEdit={editForm}
+      />
+      <ChoiceChips
+        label={t('sharing.create.capacity')}
+        hint={t('sharing.create.capacityHint')}
+        choices={Object.entries(CAPACITIES).map(([value, count]) => ({
+          value,
+          label: t('sharing.people', {count}),
+        }))}
+        value={capacity}
+        onChange={value => editForm({capacity: value})}
+      />
+      <DateField
+        label={t('sharing.create.deletionDay')}
+        value={deletionDay}
+        minimumDay={getToday()}
+        maximumDay={getLastDeletionDay(getToday())}
+        onChange={day => editForm({deletionDay: day})}
+      />
+      <SourceGardenFields
+        sourceGardenId={sourceGardenId}
+        areNotesReadable={areNotesReadable}
+        onSelectGarden={selectSourceGarden}
+        onToggleNotes={areNotesReadable ? clearReview : reviewNotes}
+      />
+      <RequestError
+        message={
+          isSubmitted && !survey
+            ? t('sharing.fieldErrors.summary')
+            : describeError(error, 'garden')
+        }
+      />
+      <Button
+        label={t('sharing.create.submit')}
+        isBusy={isBusy}
+        onPress={() => runRequest(createGarden)}
+      />
+      <AppText variant="caption" color="textMuted" style={styles.privacy}>
+        {t('sharing.create.privacy')}
+      </AppText>
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({privacy: {textAlign: 'center'}});
