@@ -22,7 +22,7 @@ export function getCreature(page, noteName) {
 
 export async function openPreview(page, query = '') {
   await page.goto(`/preview?${query}`);
-  await page.getByTestId('tile-map').waitFor({timeout: 0});
+  await page.getByTestId('tile-map').waitFor();
 }
 
 /** From the Garden tab, opens the editor on a new 'Text' or 'List' note. */
