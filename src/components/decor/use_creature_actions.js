@@ -1,3 +1,30 @@
-export function useCreatureActions() {
-  return [];
+import {SheetManager} from 'react-native-actions-sheet';
+import {CROWN_IDS} from '../../domain/items';
+import {t} from '../../i18n';
+import {useStore} from '../../stores/context';
+
+/**
+ * Returns the menu actions for a note's creature; call it in an observer. It
+ * reads only the settled note, so typing does not re-render the caller.
+ */
+export function useCreatureActions(noteId) {
+  const {gardenStore, noteStore, shopStore} = useStore();
+  const hasCrown =
+    CROWN_IDS.some(shopStore.isOwned) ||
+    Boolean(noteStore.getSettledNote(noteId)?.outfitId);
+
+  function buildAction(title, sheetId) {
+    return {
+      title,
+      onPress() {
+        SheetManager.show(sheetId, {payload: {noteId}});
+      },
+    };
+  }
+
+  return [
+    gardenStore.gardens.size > 1 &&
+      buildAction(t('decor.gardens.moveCreature'), 'MoveCreature'),
+    hasCrown && buildAction(t('decor.crowns.choose'), 'Crowns'),
+  ].filter(Boolean);
 }
