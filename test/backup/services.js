@@ -1,3 +1,5 @@
+import {FakeDocuments} from './FakeDocuments';
+
 export function createBackupServices() {
-  return {};
+  return {documents: new FakeDocuments()};
 }

@@ -1,0 +1,108 @@
+import {STAGES} from './growth.js';
+import {deriveNoteId, hasSameContent} from './note_content.js';
+import {
+  endVisit,
+  findExceededLimit,
+  getNoteLabel,
+  getTrashExpiry,
+  isActiveNote,
+  isOnFirstVisit,
+} from './notes.js';
+
+/** Compares two notes, or two entries of the field guide. */
+export function isMoreGrown(first, second) {
+  return STAGES.indexOf(first.stage) > STAGES.indexOf(second.stage);
+}
+
+/** Returns a garden large enough for both, under the name given on the phone. */
+export function mergeGardens(localGarden, backupGarden) {
+  return {
+    ...localGarden,
+    name: localGarden.name || backupGarden.name,
+    widthTiles: Math.max(localGarden.widthTiles, backupGarden.widthTiles),
+    heightTiles: Math.max(localGarden.heightTiles, backupGarden.heightTiles),
+  };
+}
+
+/**
+ * Prepares a backed-up note that the phone does not have. If its time in the
+ * trash ran out inside the file, that time starts again.
+ */
+export function prepareMissingNote(backupNote, now) {
+  const note = isOnFirstVisit(backupNote) ? endVisit(backupNote) : backupNote;
+  const hasExpired = !isActiveNote(note) && getTrashExpiry(note) <= now;
+  return hasExpired ? {...note, deletedAt: now} : note;
+}
+
+function mergeGrowth(localNote, backupNote) {
+  const {stage, species} = isMoreGrown(backupNote, localNote)
+    ? backupNote
+    : localNote;
+  const getMaximum = field => Math.max(localNote[field], backupNote[field]);
+  return {
+    stage,
+    species,
+    creationEditChars: localNote.creationEditChars,
+    openCount: getMaximum('openCount'),
+    editChars: getMaximum('editChars'),
+    addedItemCount: getMaximum('addedItemCount'),
+  };
+}
+
+// A restore never moves a note to the trash. It takes one out only if the
+// backup holds an edit that was made after the deletion.
+function mergeDeletedAt(localNote, backupNote) {
+  const isRevived =
+    isActiveNote(backupNote) && backupNote.updatedAt > localNote.deletedAt;
+  return isRevived ? null : localNote.deletedAt;
+}
+
+// The copy has no reminders, which would otherwise fire twice.
+function buildOlderCopy(olderNote, mergedNote, formatCopyTitle, now) {
+  const title = formatCopyTitle(olderNote.title || getNoteLabel(olderNote));
+  const isActive = isActiveNote(olderNote) && isActiveNote(mergedNote);
+  return endVisit({
+    ...olderNote,
+    id: deriveNoteId(`copy:${olderNote.id}`, olderNote),
+    title: findExceededLimit({...olderNote, title}) ? olderNote.title : title,
+    gardenId: mergedNote.gardenId,
+    tileX: null,
+    tileY: null,
+    remindsOnStartDay: false,
+    remindAt: null,
+    placeId: null,
+    outfitId: null,
+    isPinned: false,
+    deletedAt: isActive ? null : now,
+  });
+}
+
+/**
+ * Merges two records of one note. The one edited last wins, or the phone's on
+ * a tie. The creature keeps its tile, its crown and the further growth.
+ * @returns {{mergedNote: object, olderCopy: ?object}} `olderCopy` holds the
+ *   content that lost, if it differs.
+ */
+export function mergeNotes(localNote, backupNote, {formatCopyTitle, now}) {
+  const [newerNote, olderNote] =
+    backupNote.updatedAt > localNote.updatedAt
+      ? [backupNote, localNote]
+      : [localNote, backupNote];
+  const mergedNote = {
+    ...newerNote,
+    ...mergeGrowth(localNote, backupNote),
+    gardenId: localNote.gardenId,
+    tileX: localNote.tileX,
+    tileY: localNote.tileY,
+    outfitId: localNote.outfitId,
+    deletedAt: mergeDeletedAt(localNote, backupNote),
+  };
+  const needsCopy =
+    !hasSameContent(olderNote, newerNote) && getNoteLabel(olderNote) !== '';
+  return {
+    mergedNote,
+    olderCopy: needsCopy
+      ? buildOlderCopy(olderNote, mergedNote, formatCopyTitle, now)
+      : null,
+  };
+}

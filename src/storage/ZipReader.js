@@ -1,0 +1,83 @@
+import {Inflate, ZipPassThrough} from 'fflate';
+import {BufferedReader} from './BufferedReader';
+import {MAX_UNPACKED_BYTE_COUNT} from './file_limits';
+import {checkLimit, FileError} from './FileError';
+import {LOCAL_HEADER, readStructure} from './zip_directory';
+
+const STORE_METHOD = 0;
+const DEFLATE_METHOD = 8;
+
+// Enough for the local header and the data of a typical Keep note.
+const READ_AHEAD_BYTE_COUNT = 1_024;
+
+// Deflate expands at most about 1,000 times, so an entry that understates its
+// size is stopped within 16 MB.
+const CHUNK_BYTE_COUNT = 16_384;
+
+export function checkUnpackedSize(
+  entries,
+  maxByteCount = MAX_UNPACKED_BYTE_COUNT,
+) {
+  const byteCount = entries.reduce((sum, entry) => sum + entry.size, 0);
+  checkLimit('unpackedTooLarge', 'unpacked size', byteCount, maxByteCount);
+}
+
+/** Returns a stream that unpacks what is pushed and calls `onData` with it. */
+function createUnpacker({path, method, isEncrypted}, onData) {
+  if (isEncrypted || ![STORE_METHOD, DEFLATE_METHOD].includes(method)) {
+    throw new FileError(
+      'unsupportedZip',
+      `${path} has method ${method} and isEncrypted ${isEncrypted}`,
+    );
+  }
+  return method === DEFLATE_METHOD ? new Inflate(onData) : {push: onData};
+}
+
+/** Unpacks single entries of a zip `file`, without reading the others. */
+export class ZipReader {
+  constructor(file) {
+    this.reader = new BufferedReader(file, READ_AHEAD_BYTE_COUNT);
+  }
+
+  async findDataOffset({headerOffset}) {
+    const header = await readStructure(this.reader, headerOffset, LOCAL_HEADER);
+    const pathLength = header.getUint16(26, true);
+    const extraLength = header.getUint16(28, true);
+    return headerOffset + LOCAL_HEADER.length + pathLength + extraLength;
+  }
+
+  /** Returns the verified content of `entry`. The caller limits `entry.size`. */
+  async readEntry(entry) {
+    const {path, size, packedSize, crc} = entry;
+    const content = new Uint8Array(size);
+    // fflate offers its CRC-32 only through this stream.
+    const checksum = new ZipPassThrough(path);
+    checksum.ondata = () => {};
+    const unpacker = createUnpacker(entry, (bytes, isFinal) => {
+      // This throws as soon as the output is longer than `size`.
+      content.set(bytes, checksum.size);
+      checksum.push(bytes, isFinal);
+    });
+
+    const dataOffset = await this.findDataOffset(entry);
+    for (let start = 0; start < packedSize; start += CHUNK_BYTE_COUNT) {
+      const length = Math.min(CHUNK_BYTE_COUNT, packedSize - start);
+      const bytes = await this.reader.readBytes(dataOffset + start, length);
+      try {
+        unpacker.push(bytes, start + length === packedSize);
+      } catch (error) {
+        throw new FileError(
+          'damaged',
+          `${path} must unpack to ${size} bytes: ${error.message}`,
+        );
+      }
+    }
+    if (checksum.size !== size || (size > 0 && checksum.crc !== crc)) {
+      throw new FileError(
+        'damaged',
+        `${path} must have size ${size} and crc ${crc}, got ${checksum.size} and ${checksum.crc}`,
+      );
+    }
+    return content;
+  }
+}
