@@ -14,22 +14,22 @@ const READ_AHEAD_BYTE_COUNT = 1_024;
 // size is stopped within 16 MB.
 const CHUNK_BYTE_COUNT = 16_384;
 
-export function checkUnpackedSize(
-  entries,
-  maxByteCount = MAX_UNPACKED_BYTE_COUNT,
-) {
+/** Throws unless all `entries` can be unpacked, into `maxByteCount` in total. */
+export function checkEntries(entries, maxByteCount = MAX_UNPACKED_BYTE_COUNT) {
   const byteCount = entries.reduce((sum, entry) => sum + entry.size, 0);
   checkLimit('unpackedTooLarge', 'unpacked size', byteCount, maxByteCount);
+  for (const {path, method, isEncrypted} of entries) {
+    if (isEncrypted || ![STORE_METHOD, DEFLATE_METHOD].includes(method)) {
+      throw new FileError(
+        'unsupportedZip',
+        `${path} has method ${method} and isEncrypted ${isEncrypted}`,
+      );
+    }
+  }
 }
 
 /** Returns a stream that unpacks what is pushed and calls `onData` with it. */
-function createUnpacker({path, method, isEncrypted}, onData) {
-  if (isEncrypted || ![STORE_METHOD, DEFLATE_METHOD].includes(method)) {
-    throw new FileError(
-      'unsupportedZip',
-      `${path} has method ${method} and isEncrypted ${isEncrypted}`,
-    );
-  }
+function createUnpacker({method}, onData) {
   return method === DEFLATE_METHOD ? new Inflate(onData) : {push: onData};
 }
 
@@ -46,7 +46,7 @@ export class ZipReader {
     return headerOffset + LOCAL_HEADER.length + pathLength + extraLength;
   }
 
-  /** Returns the verified content of `entry`. The caller limits `entry.size`. */
+  /** Returns the verified content of an `entry` that has passed checkEntries. */
   async readEntry(entry) {
     const {path, size, packedSize, crc} = entry;
     const content = new Uint8Array(size);

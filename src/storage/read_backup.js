@@ -13,7 +13,7 @@ import {
 import {decodeText, parseJson} from './file_text';
 import {checkLimit, FileError} from './FileError';
 import {listZipEntries} from './zip_directory';
-import {checkUnpackedSize, ZipReader} from './ZipReader';
+import {checkEntries, ZipReader} from './ZipReader';
 
 function checkCount(name, actualCount, expectedCount) {
   if (actualCount !== expectedCount) {
@@ -79,12 +79,13 @@ export async function readBackup(file, reportProgress) {
   if (!manifestEntry) {
     throw new FileError('notBackup', `zip has no ${MANIFEST_PATH}`);
   }
+  checkEntries([manifestEntry]);
   const zipReader = new ZipReader(file);
   const {createdAt, counts} = parseManifest(
     await readJson(zipReader, manifestEntry),
   );
   const parts = listParts(entries);
-  checkUnpackedSize(parts);
+  checkEntries(parts);
 
   let doneCount = 0;
   function advanceProgress() {
@@ -107,7 +108,7 @@ export async function readBackup(file, reportProgress) {
     entriesByPath.has(photoUri),
   );
   checkCount('photos', photoUris.length, counts.photos);
-  checkUnpackedSize(
+  checkEntries(
     photoUris.map(photoUri => entriesByPath.get(photoUri)),
     MAX_FILE_BYTE_COUNT,
   );

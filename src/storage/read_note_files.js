@@ -5,7 +5,7 @@ import {MAX_FILE_BYTE_COUNT, MAX_NOTE_FILE_BYTE_COUNT} from './file_limits';
 import {decodeText, parseJson} from './file_text';
 import {checkLimit, FileError} from './FileError';
 import {listZipEntries} from './zip_directory';
-import {checkUnpackedSize, ZipReader} from './ZipReader';
+import {checkEntries, ZipReader} from './ZipReader';
 
 const FILE_TYPES = [
   {
@@ -77,7 +77,7 @@ async function listZipSources(file, onEntry) {
     throw new FileError('isBackup', `zip has ${MANIFEST_PATH}`);
   }
   const jsonEntries = entries.filter(isJsonEntry);
-  checkUnpackedSize(jsonEntries);
+  checkEntries(jsonEntries);
   const zipReader = new ZipReader(file);
   return jsonEntries.map(entry => {
     const name = getBaseName(entry);

@@ -1,0 +1,119 @@
+import {screen} from '@testing-library/react-native';
+import {buildFile, buildTakeoutFile} from '../../test/backup/files';
+import {saveBackup} from '../../test/backup/jobs';
+import {pressButton, queryCreatures, renderApp} from '../../test/render_app';
+import {createTestStore} from '../../test/store';
+
+const FIND_OPTIONS = {timeout: 60_000};
+
+function findText(text) {
+  return screen.findByText(text, {}, FIND_OPTIONS);
+}
+
+async function openScreen(rowName, pickedFiles = []) {
+  const context = await renderApp();
+  context.services.documents.pickedFiles = pickedFiles;
+  await pressButton(context.user, 'Settings');
+  await pressButton(context.user, rowName);
+  return context;
+}
+
+async function previewBackup() {
+  const {store} = await createTestStore({
+    notes: [{title: 'Kyoto'}, {title: 'Nara'}],
+  });
+  const context = await openScreen('Restore a backup', [
+    await saveBackup(store),
+  ]);
+  await pressButton(context.user, 'Choose a backup');
+  await findText('Restore this backup?');
+  return context;
+}
+
+test('Settings shows when the last backup was saved', async () => {
+  const {user} = await openScreen(/No backup saved yet/);
+
+  await pressButton(user, 'Choose where to save');
+  await findText('Backup saved');
+  await pressButton(user, 'Done');
+
+  expect(screen.getByRole('button', {name: /Last saved/})).toBeOnTheScreen();
+});
+
+test('the save screen says that shared-garden keys stay out of the file', async () => {
+  await openScreen(/Save a backup/);
+
+  expect(screen.getByText(/Their keys stay on this phone/)).toBeOnTheScreen();
+});
+
+test('a backup shows what it holds before anything changes', async () => {
+  const {store} = await previewBackup();
+
+  expect(screen.getByTestId('notes')).toHaveTextContent('Notes2');
+  expect(store.noteStore.activeNotes).toEqual([]);
+});
+
+test('a confirmed restore brings the creatures into the garden', async () => {
+  const {user} = await previewBackup();
+
+  await pressButton(user, 'Restore');
+  await findText('Your garden is back');
+  await pressButton(user, 'Go to the garden');
+
+  expect(queryCreatures(/^(Kyoto|Nara),/)).toHaveLength(2);
+});
+
+test('leaving the preview restores nothing and closes the file', async () => {
+  const {store, services, user} = await previewBackup();
+
+  await pressButton(user, 'Back');
+
+  expect(store.noteStore.activeNotes).toEqual([]);
+  expect(services.documents.openFileCount).toBe(0);
+});
+
+test('a refused backup gets a message that names the cause', async () => {
+  const file = {...buildFile('a.zip', ''), size: 3e9};
+  const {user} = await openScreen('Restore a backup', [file]);
+
+  await pressButton(user, 'Choose a backup');
+
+  expect(await findText(/The file is larger than 2 GB/)).toBeOnTheScreen();
+});
+
+test('an import ends with what came in, what was skipped and why', async () => {
+  const {user} = await openScreen(/Import notes/, [
+    buildTakeoutFile([{title: 'A'}, {title: 'B'}]),
+    buildFile('old.txt', Uint8Array.of(0xff)),
+  ]);
+
+  await pressButton(user, 'Choose files');
+
+  expect(await findText('2 notes moved in')).toBeOnTheScreen();
+  expect(screen.getByText('old.txt')).toBeOnTheScreen();
+  expect(screen.getByText(/isn’t saved as UTF-8/)).toBeOnTheScreen();
+});
+
+test('a long list of skipped files opens on request', async () => {
+  const files = ['a', 'b', 'c', 'd'].map(name => buildFile(`${name}.pdf`, ''));
+  const {user} = await openScreen(/Import notes/, files);
+  await pressButton(user, 'Choose files');
+  await findText('No notes were added');
+
+  await pressButton(user, 'Show 1 more');
+
+  expect(screen.getByText(/d\.pdf/)).toBeOnTheScreen();
+});
+
+test('a file that is slow to open can be cancelled', async () => {
+  const {services, user} = await openScreen(/Import notes/, [
+    buildFile('a.txt', 'a'),
+  ]);
+  services.documents.openFiles = () => new Promise(() => {});
+  await pressButton(user, 'Choose files');
+  await screen.findByRole('progressbar', {name: 'Opening…'}, FIND_OPTIONS);
+
+  await pressButton(user, 'Cancel');
+
+  expect(screen.getByRole('button', {name: 'Choose files'})).toBeOnTheScreen();
+});
