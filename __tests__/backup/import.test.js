@@ -140,6 +140,7 @@ describe.each([
   test.each([
     ['a byte-order mark', `\ufeff${text}`],
     ['CRLF', text.replaceAll('\n', '\r\n')],
+    ['trailing spaces', text.replaceAll('\n', ' \n')],
     ['blank lines', `\n \n${text}\n\t\n\n`],
   ])('with %s imports like the clean file', async (_, variant) => {
     const {counts} = await importIntoNewStore([

@@ -91,7 +91,7 @@ test('an import ends with what came in, what was skipped and why', async () => {
 
   expect(await findText('2 notes moved in')).toBeOnTheScreen();
   expect(screen.getByText('old.txt')).toBeOnTheScreen();
-  expect(screen.getByText(/isn’t saved as UTF-8/)).toBeOnTheScreen();
+  expect(screen.getByText(/isn’t plain UTF-8 text/)).toBeOnTheScreen();
 });
 
 test('a long list of skipped files opens on request', async () => {

@@ -14,6 +14,10 @@ function isListLine(line) {
   return CHECKBOX_LINE_PATTERN.test(line) || BULLET_LINE_PATTERN.test(line);
 }
 
+function trimLineEnds(text) {
+  return text.replace(/.+/g, line => line.trimEnd());
+}
+
 function listFilledLines(text) {
   return text.split('\n').filter(line => line.trim() !== '');
 }
@@ -43,11 +47,14 @@ function splitTitle(fileName, text) {
 
 /**
  * Converts a .txt or .md file. It is a list if every line is a checkbox or a
- * bullet; any other text stays as it was written.
+ * bullet; any other text keeps its markup.
  * @returns {import('./imported_notes.js').ImportedNote}
  */
 export function parseTextNote(fileName, text, {importedAt = Date.now()} = {}) {
-  const {title, content} = splitTitle(fileName, normalizeBody(text));
+  const {title, content} = splitTitle(
+    fileName,
+    trimLineEnds(normalizeBody(text)),
+  );
   const isList = content !== '' && listFilledLines(content).every(isListLine);
   return {
     sourceKey: 'text',
