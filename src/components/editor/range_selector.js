@@ -4,6 +4,7 @@ import {createStylesHook, SPACING} from '../../theme';
 import {Banner} from '../controls/banner';
 import {Button} from '../controls/button';
 import {EditorInput} from '../keyboard/editor_input';
+import {BODY_LINE_HEIGHT} from './text_content';
 
 /**
  * Covers the editor with the note's whole text, so that a selection can span
@@ -44,7 +45,12 @@ export function RangeSelector({range, onCopy, onCancel}) {
 const useStyles = createStylesHook(colors => ({
   overlay: {backgroundColor: colors.paper},
   filling: {flex: 1},
-  text: {flex: 1, paddingHorizontal: SPACING.xl, paddingVertical: SPACING.lg},
+  text: {
+    flex: 1,
+    lineHeight: BODY_LINE_HEIGHT,
+    paddingHorizontal: SPACING.xl,
+    paddingVertical: SPACING.lg,
+  },
   buttons: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -9,6 +9,8 @@ import {EditorInput} from '../keyboard/editor_input';
 import {TOOLBAR_HEIGHT} from '../keyboard/editor_toolbar';
 import {TitleField} from './title_field';
 
+export const BODY_LINE_HEIGHT = 25;
+
 /** The title and body of a text note. */
 export const TextContent = memo(function TextContent({noteId, autoFocus}) {
   const {noteStore} = useStore();
@@ -51,6 +53,7 @@ const styles = StyleSheet.create({
   growing: {flexGrow: 1},
   body: {
     flexGrow: 1,
+    lineHeight: BODY_LINE_HEIGHT,
     paddingHorizontal: SPACING.xl,
     paddingTop: SPACING.sm,
     paddingBottom: SPACING.xxl,
