@@ -31,10 +31,14 @@ export const DecorStore = types
         ({itemId}) => itemId === PHOTO_FRAME_ITEM_ID,
       );
     },
+    /** Skips pieces in an unreadable garden, which the user cannot remove. */
     get placedCountsByItemId() {
+      const {gardens} = getRoot(self).gardenStore;
       const counts = {};
-      for (const {itemId} of self.placements) {
-        counts[itemId] = (counts[itemId] ?? 0) + 1;
+      for (const {gardenId, itemId} of self.placements) {
+        if (gardens.has(gardenId)) {
+          counts[itemId] = (counts[itemId] ?? 0) + 1;
+        }
       }
       return counts;
     },

@@ -109,7 +109,7 @@ export class PlacementSession {
       this.placeItem(this.selectedItemId, tile);
     } else if (this.getOccupantAt(tile)) {
       this.setSelection(isSameTile(tile, this.selectedTile) ? {} : {tile});
-    } else if (this.selectedTile) {
+    } else if (this.selectedOccupant) {
       this.moveSelection(tile);
     }
   }
