@@ -22,7 +22,10 @@ async function readBatch(storage, keys) {
     const results = await Promise.allSettled(
       keys.map(key => storage.getItem(key)),
     );
-    if (results.every(result => result.status === 'rejected')) {
+    if (
+      keys.length > 1 &&
+      results.every(result => result.status === 'rejected')
+    ) {
       throw error;
     }
     return Object.fromEntries(

@@ -95,7 +95,7 @@ export const FieldGuideScreen = observer(function FieldGuideScreen() {
 });
 
 const styles = StyleSheet.create({
-  grid: {flexDirection: 'row', flexWrap: 'wrap', padding: SPACING.sm},
-  cell: {width: '33.33%', alignItems: 'center', padding: SPACING.xs},
+  grid: {flexDirection: 'row', flexWrap: 'wrap', paddingVertical: SPACING.sm},
+  cell: {width: '33.33%', alignItems: 'center', paddingVertical: SPACING.xs},
   centered: {textAlign: 'center'},
 });

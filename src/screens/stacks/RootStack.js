@@ -1,7 +1,7 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {BackButton} from '../../components/header/back_button';
 import {t} from '../../i18n';
-import {useTheme} from '../../theme';
+import {TYPOGRAPHY, useTheme} from '../../theme';
 import {BACKUP_ROUTES} from '../backup/routes';
 import {CALENDAR_ROUTES} from '../calendar/routes';
 import {DECOR_ROUTES} from '../decor/routes';
@@ -46,6 +46,7 @@ export function RootStack() {
           headerShadowVisible: false,
           headerTintColor: colors.text,
           headerTitleAlign: 'center',
+          headerTitleStyle: TYPOGRAPHY.bodyStrong,
         }}>
         {ROUTES.map(route => (
           <Stack.Screen key={route.name} {...route} />
