@@ -134,3 +134,26 @@ test('running an interrupted restore again completes it', async () => {
 
   await fc.assert(property, PARAMETERS);
 });
+
+test('a backup with one changed byte restores whole or not at all', async () => {
+  const property = fc.asyncProperty(
+    userDataArbitrary,
+    fc.noBias(fc.nat()),
+    fc.nat(0xff),
+    async (userData, byteIndex, byteValue) => {
+      const {file, ...oldDevice} = await createBackedUpDevice(userData);
+      const {store, services} = await createTestStore();
+      const initialData = readStoredData(services);
+      file.bytes[byteIndex % file.bytes.length] = byteValue;
+
+      const {errorCode} = await restoreBackup(store, file);
+
+      expect(errorCode).not.toBe('unexpected');
+      expect(readStoredData(services)).toEqual(
+        errorCode ? initialData : readStoredData(oldDevice.services),
+      );
+    },
+  );
+
+  await fc.assert(property, PARAMETERS);
+});

@@ -85,7 +85,18 @@ test('a frame whose photo is missing can be saved and restored', async () => {
   ]);
 });
 
-test('a backup that could not be restored is not saved', async () => {
+test('a backup with a record that a restore would refuse is not saved', async () => {
+  const {store, services} = await createTestStore({
+    notes: [{title: 'A', openCount: -1}],
+  });
+
+  const {errorCode} = await runSaveJob(store);
+
+  expect(errorCode).toBe('unsavableRecord');
+  expect(services.documents.savedFiles).toEqual([]);
+});
+
+test('a backup past the limits of a restore is not saved', async () => {
   const device = await createTestStore();
   addPhotoFrame(device, new Uint8Array(MAX_PHOTO_BYTE_COUNT + 1));
 

@@ -117,3 +117,19 @@ test('a file that is slow to open can be cancelled', async () => {
 
   expect(screen.getByRole('button', {name: 'Choose files'})).toBeOnTheScreen();
 });
+
+test('Settings reports an import that fails after its screen was left', async () => {
+  const {services, user} = await openScreen(/Import notes/, [
+    buildFile('a.txt', 'a'),
+  ]);
+  let rejectWrite;
+  services.storage.setMany = () =>
+    new Promise((_, reject) => (rejectWrite = reject));
+  await pressButton(user, 'Choose files');
+  await screen.findByRole('progressbar', {name: 'Moving in…'}, FIND_OPTIONS);
+  await pressButton(user, 'Back');
+
+  rejectWrite(new Error('SQLITE_FULL'));
+
+  expect(await findText('Didn’t finish. Tap to see why.')).toBeOnTheScreen();
+});

@@ -1,4 +1,3 @@
-import {splitLines} from './list_items.js';
 import {buildNote, endVisit} from './notes.js';
 
 /**
@@ -14,11 +13,6 @@ import {buildNote, endVisit} from './notes.js';
  * @property {?number} deletedAt
  * @property {string[]} attachmentNames Files that do not come along.
  */
-
-/** Returns `text` as one line, as a title or an item must be. */
-export function joinLines(text) {
-  return splitLines(text).join(' ');
-}
 
 /** Returns `text` with `\n` line breaks and no blank lines around it. */
 export function normalizeBody(text) {

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import {InstantSchema} from './backup_records.js';
-import {joinLines, normalizeBody} from './imported_notes.js';
+import {normalizeBody} from './imported_notes.js';
+import {joinLines} from './item_text.js';
 
 const MICROSECONDS_PER_MILLISECOND = 1000;
 

@@ -7,8 +7,8 @@ import {LOCAL_HEADER, readStructure} from './zip_directory';
 const STORE_METHOD = 0;
 const DEFLATE_METHOD = 8;
 
-// Enough for the local header and the data of a typical Keep note.
-const READ_AHEAD_BYTE_COUNT = 1_024;
+// Enough for several Keep notes, and little of an attachment that follows one.
+const READ_AHEAD_BYTE_COUNT = 8_192;
 
 // Deflate expands at most about 1,000 times, so an entry that understates its
 // size is stopped within 16 MB.

@@ -20,14 +20,14 @@ const ManifestSchema = v.object({
   ),
 });
 
-function parseValue(schema, value, name) {
+function parseValue(schema, value, name, errorCode = 'damaged') {
   const {success, output, issues} = v.safeParse(schema, value, {
     abortEarly: true,
   });
   if (!success) {
     const [issue] = issues;
     throw new FileError(
-      'damaged',
+      errorCode,
       `${name} is invalid at ${v.getDotPath(issue)}: ${issue.message}`,
     );
   }
@@ -48,7 +48,15 @@ export function parseManifest(value) {
   return parseValue(ManifestSchema, value, MANIFEST_PATH);
 }
 
-/** Returns the array `records` with only the fields that a backup holds. */
+/** Returns the JSON of a stored `record`, with only the fields of its schema. */
+export function serializeRecord(collectionName, record) {
+  const schema = RECORD_SCHEMAS[collectionName];
+  return JSON.stringify(
+    parseValue(schema, record, collectionName, 'unsavableRecord'),
+  );
+}
+
+/** Returns the array `records` with only the fields of their schema. */
 export function parseRecords(collectionName, records) {
   const schema = v.array(RECORD_SCHEMAS[collectionName]);
   return parseValue(schema, records, collectionName);

@@ -5,7 +5,7 @@ import {
   buildManifest,
   getCollectionPrefix,
   MANIFEST_PATH,
-  parseRecords,
+  serializeRecord,
 } from './backup_format';
 import {
   MAX_FILE_BYTE_COUNT,
@@ -38,7 +38,7 @@ function* iterateParts(collectionName, records) {
   let part = [];
   let characterCount = 0;
   for (const record of records) {
-    const json = JSON.stringify(parseRecords(collectionName, [record])[0]);
+    const json = serializeRecord(collectionName, record);
     characterCount += json.length;
     if (characterCount > PART_CHARACTER_COUNT && part.length > 0) {
       yield part;

@@ -12,21 +12,23 @@ export function CreatureLineup({notes}) {
   const {isDark} = useTheme();
   const backgroundColor = GRASS_COLORS[isDark ? 'dark' : 'light'].day.base;
   return (
-    <View aria-hidden style={styles.lineup}>
+    <View aria-hidden>
       <View style={[styles.grass, {backgroundColor}]} />
-      {notes.map(note => (
-        <CreatureSprite
-          key={note.id}
-          appearance={getAppearance(note)}
-          size={SPRITE_SIZE}
-        />
-      ))}
-      {notes.length === 0 && (
-        <>
-          <EggPicture kind="text" size={SPRITE_SIZE} />
-          <EggPicture kind="list" size={SPRITE_SIZE} />
-        </>
-      )}
+      <View style={styles.lineup}>
+        {notes.map(note => (
+          <CreatureSprite
+            key={note.id}
+            appearance={getAppearance(note)}
+            size={SPRITE_SIZE}
+          />
+        ))}
+        {notes.length === 0 && (
+          <>
+            <EggPicture kind="text" size={SPRITE_SIZE} />
+            <EggPicture kind="list" size={SPRITE_SIZE} />
+          </>
+        )}
+      </View>
     </View>
   );
 }

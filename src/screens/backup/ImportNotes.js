@@ -13,6 +13,14 @@ import {t} from '../../i18n';
 import {useStore} from '../../stores/context';
 import {JobScreen} from './JobScreen';
 
+function selectHint(skippedGroups, hasNewEggs) {
+  if (skippedGroups.length > 0) {
+    const count = skippedGroups.flatMap(group => group.names).length;
+    return t('backup.import.skippedHint', {count});
+  }
+  return hasNewEggs ? t('backup.import.doneHint') : null;
+}
+
 function ImportResult({job, counts, skippedGroups, sampleNotes}) {
   const importedCount = counts.addedNotes + counts.trashedNotes;
   const hasNewEggs = counts.addedNotes > 0;
@@ -34,7 +42,7 @@ function ImportResult({job, counts, skippedGroups, sampleNotes}) {
             ? t('backup.import.done', {count: importedCount})
             : t('backup.import.nothing')
         }
-        message={hasNewEggs ? t('backup.import.doneHint') : null}
+        message={selectHint(skippedGroups, hasNewEggs)}
         notes={sampleNotes}
       />
       <CountSection title={t('backup.counts.notes')} counts={counts} />

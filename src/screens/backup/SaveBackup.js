@@ -28,7 +28,11 @@ function SaveResult({counts, sampleNotes}) {
         message={t('backup.save.doneHint')}
         notes={sampleNotes}
       />
-      <CountSection title={t('backup.included')} counts={counts} />
+      <CountSection
+        title={t('backup.included')}
+        footer={t('backup.save.excludedHint')}
+        counts={counts}
+      />
     </JobPage>
   );
 }

@@ -9,9 +9,17 @@ import {Section} from '../../components/cells/section';
 import {t} from '../../i18n';
 import {useStore} from '../../stores/context';
 
+/** Describes a job that went on after the user left its screen. */
+function describeJob({state}) {
+  if (state.status === 'running') {
+    return t(`backup.steps.${state.step}`);
+  }
+  return state.status === 'failed' ? t('backup.unfinished') : null;
+}
+
 export const BackupSection = observer(function BackupSection() {
   const navigation = useNavigation();
-  const {lastBackupAt} = useStore().backupStore;
+  const {lastBackupAt, restoreJob, importJob} = useStore().backupStore;
   return (
     <Section title={t('backup.section')}>
       <Row
@@ -24,13 +32,14 @@ export const BackupSection = observer(function BackupSection() {
       <Row
         icon={ArchiveRestore}
         title={t('backup.restore.title')}
+        subtitle={describeJob(restoreJob)}
         hasChevron
         onPress={() => navigation.navigate('RestoreBackup')}
       />
       <Row
         icon={FileInput}
         title={t('backup.import.title')}
-        subtitle={t('backup.import.subtitle')}
+        subtitle={describeJob(importJob) ?? t('backup.import.subtitle')}
         hasChevron
         onPress={() => navigation.navigate('ImportNotes')}
       />

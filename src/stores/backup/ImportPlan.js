@@ -19,8 +19,11 @@ export class ImportPlan {
     this.generateId = getEnv(rootStore).generateId;
   }
 
-  get notes() {
-    return Array.from(this.notesById.values());
+  /** Newest first, which gives recent notes the tiles that are seen first. */
+  listNotes() {
+    return Array.from(this.notesById.values()).sort(
+      (first, second) => second.updatedAt - first.updatedAt,
+    );
   }
 
   /** `reason` is the code of a FileError, or 'attachment' or 'noteTooLong'. */
@@ -67,7 +70,7 @@ export class ImportPlan {
   }
 
   buildSummary() {
-    const {notes} = this;
+    const notes = this.listNotes();
     const activeCount = notes.filter(isActiveNote).length;
     return {
       counts: {

@@ -75,9 +75,9 @@ export async function importNotes(rootStore, context) {
   } finally {
     await close();
   }
-  const writes = plan.notes.map(
-    note => () => rootStore.noteStore.admitNote(note),
-  );
+  const writes = plan
+    .listNotes()
+    .map(note => () => rootStore.noteStore.admitNote(note));
   await writeBatches(rootStore, writes, context);
   return plan.buildSummary();
 }
