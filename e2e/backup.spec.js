@@ -35,10 +35,11 @@ async function chooseFiles(page, buttonName, files) {
   );
 }
 
-function readRecordTexts(backupFile) {
-  return Object.entries(readZipTexts(backupFile)).filter(([path]) =>
-    path.startsWith('records/'),
-  );
+function readRecords(backupFile) {
+  return Object.entries(readZipTexts(backupFile))
+    .filter(([path]) => path.startsWith('records/'))
+    .flatMap(([, json]) => JSON.parse(json))
+    .sort((first, second) => first.id.localeCompare(second.id));
 }
 
 async function importSampleFiles(page) {
@@ -71,8 +72,8 @@ test('1,500 notes move to a new phone', async ({page, browser}) => {
   await newPage.getByText('Your garden is back').waitFor(JOB_TIMEOUT);
 
   await openPreview(newPage);
-  expect(readRecordTexts(await saveBackup(newPage))).toEqual(
-    readRecordTexts(backupFile),
+  expect(readRecords(await saveBackup(newPage))).toEqual(
+    readRecords(backupFile),
   );
   await newContext.close();
 });

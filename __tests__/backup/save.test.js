@@ -8,6 +8,7 @@ import {readZipTexts} from '../../test/backup/files';
 import {restoreBackup, saveBackup} from '../../test/backup/jobs';
 import {addPhotoFrame, PHOTO_URI} from '../../test/backup/photo_frame';
 import {buildTestNote} from '../../test/builders';
+import {createNetwork} from '../../test/sharing/network';
 import {createTestStore, restartStore} from '../../test/store';
 
 async function runSaveJob({backupStore}) {
@@ -28,6 +29,17 @@ test('a backup holds the notes again as readable text', async () => {
   const texts = readZipTexts(await saveBackup(store));
 
   expect(texts['notes.txt']).toContain('Groceries\n\n☐ 豆腐\n☑ rice');
+});
+
+test('a backup holds neither the key nor the id of a shared garden', async () => {
+  const network = await createNetwork();
+  const {creator, gardenId, url} = await network.createGarden();
+
+  const texts = readZipTexts(await saveBackup(creator.store));
+
+  const allText = Object.values(texts).join('');
+  expect(allText).not.toContain(url.split('#')[1]);
+  expect(allText).not.toContain(gardenId);
 });
 
 test('the time of the last backup survives a restart', async () => {
