@@ -60,12 +60,12 @@ test('a garden can change only the case of its name', async () => {
 });
 
 test('removing a garden gives each creature its own tile in another', async () => {
-  const {store, gardenId} = await createTwoGardenStore({noteCount: 200});
+  const {store, gardenId} = await createTwoGardenStore({noteCount: 600});
 
-  store.decorStore.removeGarden(gardenId);
+  await store.decorStore.removeGarden(gardenId);
 
   expect(listGardenNames(store)).toEqual(['Home garden']);
-  expect(store.gardenStore.countNotes(HOME_GARDEN_ID)).toBe(201);
+  expect(store.gardenStore.countNotes(HOME_GARDEN_ID)).toBe(601);
 });
 
 test('removing a garden returns its decorations to stock', async () => {
@@ -73,7 +73,7 @@ test('removing a garden returns its decorations to stock', async () => {
   await store.shopStore.purchaseItem('balloons');
   store.decorStore.placeItem('balloons', buildPosition(0, 0, gardenId));
 
-  store.decorStore.removeGarden(gardenId);
+  await store.decorStore.removeGarden(gardenId);
 
   expect(store.decorStore.placements).toEqual([]);
   expect(store.decorStore.countStock('balloons')).toBe(5);
@@ -82,38 +82,51 @@ test('removing a garden returns its decorations to stock', async () => {
 test('a trashed note of a removed garden is restored to another', async () => {
   const {store, gardenId, noteId} = await createTwoGardenStore();
   store.noteStore.trashNote(noteId);
-  store.decorStore.removeGarden(gardenId);
+  await store.decorStore.removeGarden(gardenId);
 
   store.noteStore.restoreNote(noteId);
 
   expect(store.gardenStore.countNotes(HOME_GARDEN_ID)).toBe(2);
 });
 
-test('a kill partway through removing a garden loses no note', async () => {
-  const {store, services, gardenId} = await createTwoGardenStore({
-    noteCount: 600,
-  });
-  const {storage} = services;
-  const snapshots = [];
-  const setMany = storage.setMany.bind(storage);
-  storage.setMany = entries => {
-    snapshots.push(storage.clone());
-    return setMany(entries);
-  };
+describe('while a large garden is being removed', () => {
+  async function startRemoval() {
+    const {store, gardenId} = await createTwoGardenStore({noteCount: 600});
+    return {store, removalPromise: store.decorStore.removeGarden(gardenId)};
+  }
 
-  store.decorStore.removeGarden(gardenId);
-  await store.flushWrites();
-  const restarted = await createTestStore({
-    services: {storage: snapshots.at(-1)},
+  test('it is no longer listed or shown', async () => {
+    const {decorStore, gardenStore} = (await startRemoval()).store;
+
+    expect(gardenStore.gardens.size).toBe(2);
+    expect(decorStore.listedGardens).toEqual([gardenStore.currentGarden]);
   });
 
-  expect(restarted.store.gardenStore.countNotes(HOME_GARDEN_ID)).toBe(601);
+  test('the only other garden cannot be removed', async () => {
+    const {store, removalPromise} = await startRemoval();
+
+    await store.decorStore.removeGarden(HOME_GARDEN_ID);
+    await removalPromise;
+
+    expect(listGardenNames(store)).toEqual(['Home garden']);
+  });
+
+  test('a kill loses no creature', async () => {
+    const {gardenStore} = await restartStore((await startRemoval()).store);
+
+    const noteCount = gardenStore.sortedGardens.reduce(
+      (count, {id}) => count + gardenStore.countNotes(id),
+      0,
+    );
+
+    expect(noteCount).toBe(601);
+  });
 });
 
 test('the last garden stays', async () => {
   const {store} = await createTestStore();
 
-  store.decorStore.removeGarden(HOME_GARDEN_ID);
+  await store.decorStore.removeGarden(HOME_GARDEN_ID);
 
   expect(listGardenNames(store)).toEqual(['Home garden']);
 });

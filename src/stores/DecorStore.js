@@ -21,6 +21,7 @@ export const DecorStore = types
     isPlacing: false,
     // The item that is selected in the tray when placement mode opens.
     initialItemId: null,
+    removingGardenIds: [],
   }))
   .views(self => ({
     get placements() {
@@ -63,10 +64,15 @@ export const DecorStore = types
       const placement = gardenStore.getPlacementAt(position);
       return placement ? {type: 'placement', record: placement} : null;
     },
+    /** The gardens in order, without those that are being removed. */
+    get listedGardens() {
+      return getRoot(self).gardenStore.sortedGardens.filter(
+        garden => !self.removingGardenIds.includes(garden.id),
+      );
+    },
     /** Returns the garden that takes in the creatures of a removed one. */
     findFallbackGarden(gardenId) {
-      const {sortedGardens} = getRoot(self).gardenStore;
-      return sortedGardens.find(garden => garden.id !== gardenId);
+      return self.listedGardens.find(garden => garden.id !== gardenId);
     },
     /** Returns the settled note whose creature wears `crownId`, if any. */
     findWearer(crownId) {

@@ -20,7 +20,7 @@ export const GardenSwitcher = observer(function GardenSwitcher() {
   const name = gardenStore.getGardenName(currentGardenId);
 
   const actions = [
-    ...gardenStore.sortedGardens.map(({id}) => ({
+    ...decorStore.listedGardens.map(({id}) => ({
       title: gardenStore.getGardenName(id),
       isSelected: id === currentGardenId,
       onPress: () => gardenStore.selectGarden(id),

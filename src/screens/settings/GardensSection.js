@@ -63,13 +63,13 @@ const EditableGardenRow = observer(function EditableGardenRow({gardenId}) {
 });
 
 export const GardensSection = observer(function GardensSection() {
-  const {decorStore, gardenStore} = useStore();
+  const {decorStore} = useStore();
   const [isAdding, setIsAdding] = useState(false);
   return (
     <Section
       title={t('decor.gardens.title')}
       footer={t('decor.gardens.footer')}>
-      {gardenStore.sortedGardens.map(({id}) => (
+      {decorStore.listedGardens.map(({id}) => (
         <EditableGardenRow key={id} gardenId={id} />
       ))}
       {isAdding ? (

@@ -1,6 +1,9 @@
-import {getEnv, getRoot} from 'mobx-state-tree';
+import {getEnv, getRoot, isAlive} from 'mobx-state-tree';
 import {cleanGardenName, findGardenNameError} from '../../domain/garden_names';
 import {buildGarden} from '../../domain/gardens';
+
+// Moving a large garden's notes in one task would block input for seconds.
+const CHUNK_NOTE_COUNT = 250;
 
 /** DecorStore's actions on whole gardens. */
 export function createGardenActions(self) {
@@ -19,6 +22,12 @@ export function createGardenActions(self) {
       getRoot(self).gardenStore.putGarden({...garden, name});
     }
     return errorCode;
+  }
+
+  function listNoteIds(gardenId) {
+    return Array.from(getRoot(self).noteStore.notes.values())
+      .filter(note => note.gardenId === gardenId)
+      .map(note => note.id);
   }
 
   function moveNote(note, gardenId) {
@@ -54,21 +63,50 @@ export function createGardenActions(self) {
       }
     },
 
-    /** Empties and deletes a garden, unless it is the last one. */
-    removeGarden(gardenId) {
-      const {gardenStore, noteStore} = getRoot(self);
+    /**
+     * Hides a garden at once, then empties and deletes it. The last garden
+     * stays.
+     */
+    async removeGarden(gardenId) {
+      const {gardenStore} = getRoot(self);
       const fallbackGarden = self.findFallbackGarden(gardenId);
       if (!fallbackGarden) {
         return;
       }
-      const isInGarden = record => record.gardenId === gardenId;
-      self.placements
-        .filter(isInGarden)
-        .forEach(placement => self.removePlacement(placement.id));
-      Array.from(noteStore.notes.values())
-        .filter(isInGarden)
+      self.removingGardenIds = [...self.removingGardenIds, gardenId];
+      if (gardenStore.currentGarden.id === gardenId) {
+        gardenStore.selectGarden(fallbackGarden.id);
+      }
+      const noteIds = listNoteIds(gardenId);
+      while (noteIds.length > CHUNK_NOTE_COUNT) {
+        self.evictNotes(gardenId, noteIds.splice(0, CHUNK_NOTE_COUNT));
+        await new Promise(resolve => setTimeout(resolve));
+        if (!isAlive(self)) {
+          return;
+        }
+      }
+      self.finishGardenRemoval(gardenId);
+    },
+
+    /** Moves those of `noteIds` that are still in the garden to its fallback. */
+    evictNotes(gardenId, noteIds) {
+      const {noteStore} = getRoot(self);
+      const fallbackGarden = self.findFallbackGarden(gardenId);
+      noteIds
+        .map(noteId => noteStore.getNote(noteId))
+        .filter(note => note?.gardenId === gardenId)
         .forEach(note => moveNote(note, fallbackGarden.id));
-      gardenStore.deleteEmptyGarden(gardenId);
+    },
+
+    finishGardenRemoval(gardenId) {
+      self.evictNotes(gardenId, listNoteIds(gardenId));
+      self.placements
+        .filter(placement => placement.gardenId === gardenId)
+        .forEach(placement => self.removePlacement(placement.id));
+      getRoot(self).gardenStore.deleteEmptyGarden(gardenId);
+      self.removingGardenIds = self.removingGardenIds.filter(
+        id => id !== gardenId,
+      );
     },
   };
 }

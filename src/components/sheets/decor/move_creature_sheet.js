@@ -27,7 +27,7 @@ export const MoveCreatureSheet = observer(function MoveCreatureSheet({
       title={t('decor.gardens.moveCreature')}
       closeLabel={t('common.cancel')}>
       <Section>
-        {gardenStore.sortedGardens.map(({id}) => (
+        {decorStore.listedGardens.map(({id}) => (
           <GardenRow
             key={id}
             gardenId={id}
