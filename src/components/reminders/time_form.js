@@ -1,0 +1,98 @@
+import {useState} from 'react';
+import {
+  getLocalDay,
+  getLocalInstant,
+  getLocalTime,
+  getToday,
+} from '../../domain/dates';
+import {
+  listTimePresets,
+  START_DAY_REMINDER_TIME,
+  suggestReminderInstant,
+} from '../../domain/schedule';
+import {t} from '../../i18n';
+import {formatTime} from '../../i18n/dates';
+import {useStore} from '../../stores/context';
+import {AppText} from '../controls/app_text';
+import {Button} from '../controls/button';
+import {Chip} from '../controls/chip';
+import {DateField, TimeField} from '../controls/date_field';
+import {FieldError} from '../controls/text_field';
+import {ChipGroup, FieldRow} from './form_parts';
+import {NotificationStatus} from './permission_banner';
+
+export function TimeForm({noteId, onDone}) {
+  const {noteStore, reminderStore} = useStore();
+  const [initialNote] = useState(() => noteStore.getNote(noteId));
+  const [presets] = useState(() => listTimePresets(Date.now()));
+  const [remindAt, setRemindAt] = useState(() =>
+    suggestReminderInstant(initialNote, Date.now()),
+  );
+  const [failure, setFailure] = useState(null);
+  const day = getLocalDay(remindAt);
+  const time = getLocalTime(remindAt);
+
+  function selectInstant(instant) {
+    setRemindAt(instant);
+    setFailure(null);
+  }
+
+  async function saveReminder() {
+    const result = await reminderStore.setReminder(noteId, {remindAt});
+    setFailure(result);
+    if (!result) {
+      onDone();
+    }
+  }
+
+  function removeReminder() {
+    reminderStore.updateSchedule(noteId, {remindAt: null});
+    onDone();
+  }
+
+  return (
+    <>
+      <NotificationStatus />
+      <ChipGroup role="radiogroup">
+        {presets.map(({name, instant}) => (
+          <Chip
+            key={name}
+            role="radio"
+            label={t(`reminders.time.presets.${name}`)}
+            isSelected={instant === remindAt}
+            onPress={() => selectInstant(instant)}
+          />
+        ))}
+      </ChipGroup>
+      <FieldRow>
+        <DateField
+          label={t('reminders.date.day')}
+          value={day}
+          minimumDay={getToday()}
+          onChange={newDay => selectInstant(getLocalInstant(newDay, time))}
+        />
+        <TimeField
+          label={t('reminders.time.time')}
+          value={time}
+          onChange={newTime => selectInstant(getLocalInstant(day, newTime))}
+        />
+      </FieldRow>
+      {initialNote.remindsOnStartDay && (
+        <AppText variant="caption" color="textMuted">
+          {t('reminders.time.replacesMorning', {
+            time: formatTime(START_DAY_REMINDER_TIME),
+          })}
+        </AppText>
+      )}
+      <FieldError message={failure && t(`reminders.time.errors.${failure}`)} />
+      <Button label={t('common.save')} onPress={saveReminder} />
+      {initialNote.remindAt !== null && (
+        <Button
+          label={t('reminders.time.remove')}
+          variant="danger"
+          onPress={removeReminder}
+        />
+      )}
+    </>
+  );
+}
