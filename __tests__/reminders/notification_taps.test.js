@@ -1,8 +1,16 @@
 import {act, screen} from '@testing-library/react-native';
 import {parseInstant, setClock} from '../../test/reminders/clock';
 import {FakeNotifier} from '../../test/reminders/FakeNotifier';
-import {pressAndSettle, renderEditor} from '../../test/reminders/screens';
-import {assignMarket, createReminderStore, MARKET} from '../../test/reminders/store';
+import {
+  closeSheetWith,
+  pressAndSettle,
+  renderEditor,
+} from '../../test/reminders/screens';
+import {
+  assignMarket,
+  createReminderStore,
+  MARKET,
+} from '../../test/reminders/store';
 import {changeText, pressButton, renderApp} from '../../test/render_app';
 import {restartStore, waitForNextTask} from '../../test/store';
 
@@ -21,12 +29,14 @@ test('a reminder set 2 minutes ahead arrives, and tapping it opens the note', as
   const {notifier, user} = await renderEditor();
   await pressAndSettle(user, 'Add time');
   changeText('Time', '12:02');
-  await pressAndSettle(user, 'Save');
+  await closeSheetWith(user, 'Save');
   await pressButton(user, 'Back');
 
   setClock('2027-06-10 12:02');
   await act(() => notifier.deliverDue());
-  expect(notifier.displayed).toMatchObject([{title: 'Dentist', fireAt: Date.now()}]);
+  expect(notifier.displayed).toMatchObject([
+    {title: 'Dentist', fireAt: Date.now()},
+  ]);
   expect(screen.queryByDisplayValue('Dentist')).not.toBeOnTheScreen();
   await act(() => notifier.pressNotification(notifier.displayed[0]));
 
@@ -68,7 +78,9 @@ test('a cold-start tap that is reported twice opens the note once', async () => 
 });
 
 test('a restored activity does not repeat its launching tap', async () => {
-  const {reminderStore, store} = await createReminderStore(buildColdStartOptions());
+  const {reminderStore, store} = await createReminderStore(
+    buildColdStartOptions(),
+  );
   await reminderStore.loadInitialPress();
 
   const restartedStore = await restartStore(store);

@@ -3,7 +3,12 @@ import {Profiler} from 'react';
 import {ScheduleChips} from '../../src/components/reminders/schedule_chips';
 import {StoreContext} from '../../src/stores/context';
 import {parseInstant, setClock} from '../../test/reminders/clock';
-import {pressAndSettle, renderEditor, turnOnSwitch} from '../../test/reminders/screens';
+import {
+  closeSheetWith,
+  pressAndSettle,
+  renderEditor,
+  pressCheckbox,
+} from '../../test/reminders/screens';
 import {createReminderStore, reopenApp} from '../../test/reminders/store';
 import {changeText, renderApp} from '../../test/render_app';
 
@@ -24,7 +29,9 @@ async function renderChips(fields) {
 beforeEach(() => setClock('2027-06-10 12:00'));
 
 test('a dated creature has a sign with its range', async () => {
-  await renderApp({notes: [{title: 'Trip', dateStart: '2027-04-03', dateEnd: '2027-04-06'}]});
+  await renderApp({
+    notes: [{title: 'Trip', dateStart: '2027-04-03', dateEnd: '2027-04-06'}],
+  });
 
   expect(screen.getByText('Apr 3–6')).toBeOnTheScreen();
 });
@@ -34,23 +41,29 @@ test('a range with its reminder is scheduled while the editor is open', async ()
 
   await pressAndSettle(user, 'Add date');
   changeText('Day', '2027-06-18');
-  turnOnSwitch('Several days');
+  await pressCheckbox(user, 'Several days');
   changeText('Last day', '2027-06-21');
-  turnOnSwitch('Remind me at 9:00 AM');
-  await pressAndSettle(user, 'Save');
+  await pressCheckbox(user, 'Remind me at 9:00 AM');
+  await closeSheetWith(user, 'Save');
 
-  expect(screen.getByLabelText('Date: Jun 18–21, with a reminder')).toBeOnTheScreen();
-  expect(notifier.listTriggers()).toMatchObject([{fireAt: parseInstant('2027-06-18 09:00')}]);
+  expect(
+    screen.getByLabelText('Date: Jun 18–21, with a reminder'),
+  ).toBeOnTheScreen();
+  expect(notifier.listTriggers()).toMatchObject([
+    {fireAt: parseInstant('2027-06-18 09:00')},
+  ]);
 });
 
 test('a range of 367 days cannot be saved', async () => {
   const {user} = await renderEditor();
 
   await pressAndSettle(user, 'Add date');
-  turnOnSwitch('Several days');
+  await pressCheckbox(user, 'Several days');
   changeText('Last day', '2028-06-10');
 
-  expect(screen.getByText('A range can be up to 366 days long.')).toBeOnTheScreen();
+  expect(
+    screen.getByText('A range can be up to 366 days long.'),
+  ).toBeOnTheScreen();
   expect(screen.getByRole('button', {name: 'Save'})).toBeDisabled();
 });
 
@@ -58,7 +71,7 @@ test('after 09:00, today saves and the sheet asks for a time', async () => {
   const {getNote, user} = await renderEditor();
 
   await pressAndSettle(user, 'Add date');
-  turnOnSwitch('Remind me at 9:00 AM');
+  await pressCheckbox(user, 'Remind me at 9:00 AM');
   await pressAndSettle(user, 'Save');
 
   expect(getNote().dateStart).toBe('2027-06-10');
@@ -73,7 +86,9 @@ test('a past time is refused with a message', async () => {
   changeText('Time', '12:00');
   await pressAndSettle(user, 'Save');
 
-  expect(screen.getByText('That time has already passed. Choose a later one.')).toBeOnTheScreen();
+  expect(
+    screen.getByText('That time has already passed. Choose a later one.'),
+  ).toBeOnTheScreen();
   expect(getNote().remindAt).toBeNull();
 });
 
@@ -81,27 +96,33 @@ test('a preset sets the day and the time', async () => {
   const {user} = await renderEditor();
 
   await pressAndSettle(user, 'Add time');
-  await user.press(screen.getByRole('radio', {name: 'Tomorrow morning'}));
-  await pressAndSettle(user, 'Save');
+  await user.press(screen.getByRole('radio', {name: 'Tomorrow'}));
+  await closeSheetWith(user, 'Save');
 
   expect(screen.getByText('Tomorrow 9:00 AM')).toBeOnTheScreen();
 });
 
 test.each([
-  ['Remove reminder', /^Time reminder:/, {remindAt: parseInstant('2027-06-18 17:00')}],
+  [
+    'Remove reminder',
+    /^Time reminder:/,
+    {remindAt: parseInstant('2027-06-18 17:00')},
+  ],
   ['Remove date', /^Date:/, {dateStart: '2027-06-18', remindsOnStartDay: true}],
 ])('"%s" cancels the trigger', async (buttonName, chipName, fields) => {
   const {notifier, user} = await renderEditor({fields});
   expect(notifier.listTriggers()).toHaveLength(1);
 
   await pressAndSettle(user, chipName);
-  await pressAndSettle(user, buttonName);
+  await closeSheetWith(user, buttonName);
 
   expect(notifier.listTriggers()).toEqual([]);
 });
 
 test('typing does not render the chips', async () => {
-  const {noteId, noteStore, onRender} = await renderChips({dateStart: '2027-06-18'});
+  const {noteId, noteStore, onRender} = await renderChips({
+    dateStart: '2027-06-18',
+  });
 
   act(() => {
     noteStore.editNote(noteId, {body: 'a'});
@@ -111,7 +132,9 @@ test('typing does not render the chips', async () => {
 });
 
 test('"Tomorrow" reads "Today" when the app is reopened the next day', async () => {
-  const {appState} = await renderChips({remindAt: parseInstant('2027-06-11 17:30')});
+  const {appState} = await renderChips({
+    remindAt: parseInstant('2027-06-11 17:30'),
+  });
 
   setClock('2027-06-11 07:00');
   await act(() => reopenApp(appState));

@@ -20,7 +20,7 @@ const REPLACEMENTS = [
   [/東経?/g, 'E'],
   [/西経?/g, 'W'],
   [
-    /^(?:LAT|LATITUDE|緯度)[:= ]*(.+?)(?:LNG|LON|LONG|LONGITUDE|経度)[:= ]*(?=[\d+-])/,
+    /^(?:LATITUDE|LAT|緯度)[:= ]*(.+?)(?:LNG|LON|LONG|LONGITUDE|経度)[:= ]*(?=[\d+-])/,
     '$1 ',
   ],
   [/度/g, '°'],

@@ -1,10 +1,15 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {openCreature, pressButton, renderApp} from '../render_app';
 import {waitForNextTask} from '../store';
 
+const SHEET_TIMEOUT_MS = 30_000;
+
 /** Opens the editor on a note titled "Dentist" that has `fields`. */
 export async function renderEditor({fields, ...options} = {}) {
-  const context = await renderApp({notes: [{title: 'Dentist', ...fields}], ...options});
+  const context = await renderApp({
+    notes: [{title: 'Dentist', ...fields}],
+    ...options,
+  });
   await openCreature(context.user, 'Dentist');
   const getNote = () => context.store.noteStore.getNote(context.noteIds[0]);
   return {...context, ...context.services, getNote};
@@ -16,6 +21,24 @@ export async function pressAndSettle(user, name) {
   await act(waitForNextTask);
 }
 
-export function turnOnSwitch(name) {
-  fireEvent(screen.getByRole('switch', {name}), 'valueChange', true);
+/** Waits out the closing animation, which would outlive the test. */
+export function waitForSheetToClose() {
+  return waitFor(
+    () =>
+      expect(
+        screen.queryByLabelText('Close', {includeHiddenElements: true}),
+      ).not.toBeOnTheScreen(),
+    {
+      timeout: SHEET_TIMEOUT_MS,
+    },
+  );
+}
+
+export async function closeSheetWith(user, buttonName) {
+  await pressAndSettle(user, buttonName);
+  await waitForSheetToClose();
+}
+
+export function pressCheckbox(user, name) {
+  return user.press(screen.getByRole('checkbox', {name}));
 }

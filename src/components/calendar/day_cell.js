@@ -9,7 +9,7 @@ import {Touchable} from '../controls/touchable';
 // Seven columns of two digits must fit a 320-point screen.
 export const GRID_FONT_SCALE_LIMIT = 1.5;
 
-const NUMBER_SIZE = 34;
+const NUMBER_SIZE = 30;
 
 function getNumberColor({isSelected, isToday, isOutsideMonth}) {
   if (isSelected) {

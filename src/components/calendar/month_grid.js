@@ -11,7 +11,7 @@ import {
 } from '../../domain/dates';
 import {t} from '../../i18n';
 import {formatMonth} from '../../i18n/dates';
-import {SPACING} from '../../theme';
+import {SPACING, useTheme} from '../../theme';
 import {AppText} from '../controls/app_text';
 import {IconButton} from '../controls/icon_button';
 import {DayCell, GRID_FONT_SCALE_LIMIT} from './day_cell';
@@ -55,7 +55,7 @@ function MonthHeader({month, minimumDay, maximumDay, onChangeMonth}) {
 
 function WeekdayRow() {
   return (
-    <View aria-hidden style={styles.week}>
+    <View aria-hidden style={styles.weekdays}>
       {moment.weekdaysShort(true).map(name => (
         <AppText
           key={name}
@@ -86,6 +86,7 @@ export function MonthGrid({
   onPressDay,
   onChangeMonth,
 }) {
+  const {colors} = useTheme();
   const today = getToday();
   return (
     <View style={style}>
@@ -97,7 +98,7 @@ export function MonthGrid({
       />
       <WeekdayRow />
       {listGridWeeks(month).map(days => (
-        <View key={days[0]} style={styles.week}>
+        <View key={days[0]} style={[styles.week, {borderColor: colors.border}]}>
           {days.map(day => (
             <DayCell
               key={day}
@@ -120,6 +121,7 @@ export function MonthGrid({
 const styles = StyleSheet.create({
   header: {flexDirection: 'row', alignItems: 'center'},
   title: {flex: 1, paddingHorizontal: 10, paddingVertical: SPACING.sm},
-  week: {flexDirection: 'row'},
+  week: {flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth},
+  weekdays: {flexDirection: 'row'},
   weekday: {flex: 1, paddingBottom: SPACING.xs, textAlign: 'center'},
 });

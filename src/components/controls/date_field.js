@@ -43,11 +43,12 @@ function findLimitError(day, minimumDay, maximumDay) {
  * with a message and does not reach `onChange`.
  */
 export function DateField({error, onChange, ...props}) {
-  const [limitError, setLimitError] = useState(null);
+  const [refusal, setRefusal] = useState(null);
+  const limitError = refusal?.value === props.value ? refusal.message : null;
 
   function selectDay(day) {
     const message = findLimitError(day, props.minimumDay, props.maximumDay);
-    setLimitError(message);
+    setRefusal({message, value: props.value});
     if (!message && isValidDay(day)) {
       onChange(day);
     }

@@ -12,11 +12,10 @@ import {t} from '../../i18n';
 import {formatDateTime, formatTime} from '../../i18n/dates';
 import {useStore} from '../../stores/context';
 import {Section} from '../cells/section';
-import {Button} from '../controls/button';
 import {Chip} from '../controls/chip';
 import {DateField} from '../controls/date_field';
 import {FieldError} from '../controls/text_field';
-import {ChipGroup, FieldRow, SwitchRow} from './form_parts';
+import {CheckboxRow, ChipGroup, FieldRow, FormActions} from './form_parts';
 import {NotificationStatus} from './permission_banner';
 
 function describeReminder({remindAt}, isRange) {
@@ -67,7 +66,7 @@ export function DateForm({noteId, onDone, onTimePassed}) {
 
   return (
     <>
-      <ChipGroup role="radiogroup">
+      <ChipGroup>
         {listDatePresets(getToday()).map(preset => (
           <Chip
             key={preset.name}
@@ -102,38 +101,32 @@ export function DateForm({noteId, onDone, onTimePassed}) {
         )}
       </FieldRow>
       <Section>
-        <SwitchRow
+        <CheckboxRow
           title={t('reminders.date.isRange')}
-          value={isRange}
-          onValueChange={isOn =>
+          isChecked={isRange}
+          onChange={isOn =>
             setRange({dateStart, dateEnd: isOn ? addDays(dateStart, 1) : null})
           }
         />
-        <SwitchRow
+        <CheckboxRow
           title={t('reminders.date.remind', {
             time: formatTime(START_DAY_REMINDER_TIME),
           })}
           subtitle={describeReminder(initialNote, isRange)}
-          value={remindsOnStartDay}
-          onValueChange={setRemindsOnStartDay}
+          isChecked={remindsOnStartDay}
+          onChange={setRemindsOnStartDay}
         />
       </Section>
       {remindsOnStartDay && <NotificationStatus />}
       <FieldError
         message={isRefused && t('reminders.date.errors.permissionRefused')}
       />
-      <Button
-        label={t('common.save')}
-        disabled={rangeError !== null}
-        onPress={saveDates}
+      <FormActions
+        removeLabel={t('reminders.date.remove')}
+        canSave={!rangeError}
+        onRemove={initialNote.dateStart ? removeDates : null}
+        onSave={saveDates}
       />
-      {initialNote.dateStart !== null && (
-        <Button
-          label={t('reminders.date.remove')}
-          variant="danger"
-          onPress={removeDates}
-        />
-      )}
     </>
   );
 }

@@ -1,10 +1,19 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {Children} from 'react';
-import {StyleSheet, Switch, View} from 'react-native';
-import {SPACING, useTheme} from '../../theme';
+import {StyleSheet, View} from 'react-native';
+import {t} from '../../i18n';
+import {RADIUS, SPACING, useTheme} from '../../theme';
 import {Row} from '../cells/row';
+import {AppText} from '../controls/app_text';
+import {Banner} from '../controls/banner';
+import {Button} from '../controls/button';
+import {Touchable} from '../controls/touchable';
 
 export function ChipGroup(props) {
-  return <View style={styles.row} {...props} />;
+  return <View role="radiogroup" style={styles.row} {...props} />;
 }
 
 /** Puts its fields side by side, or one below the other if they do not fit. */
@@ -19,28 +28,67 @@ export function FieldRow({children}) {
   );
 }
 
-export function SwitchRow({title, subtitle, value, onValueChange}) {
-  const {colors} = useTheme();
+export function CheckboxRow({isChecked, onChange, ...props}) {
   return (
     <Row
-      title={title}
-      subtitle={subtitle}
-      trailing={
-        <Switch
-          aria-label={title}
-          value={value}
-          hitSlop={SPACING.md}
-          trackColor={{false: colors.controlBorder, true: colors.accent}}
-          style={styles.switch}
-          onValueChange={onValueChange}
-        />
-      }
+      role="checkbox"
+      aria-checked={isChecked}
+      icon={isChecked ? SquareCheckBig : Square}
+      onPress={() => onChange(!isChecked)}
+      {...props}
     />
+  );
+}
+
+/** Save, beside Remove if `onRemove` is given. */
+export function FormActions({removeLabel, canSave = true, onRemove, onSave}) {
+  return (
+    <FieldRow>
+      {onRemove && (
+        <Button
+          label={t('common.remove')}
+          aria-label={removeLabel}
+          variant="danger"
+          onPress={onRemove}
+        />
+      )}
+      <Button label={t('common.save')} disabled={!canSave} onPress={onSave} />
+    </FieldRow>
+  );
+}
+
+export function FormBanner(props) {
+  return <Banner style={styles.banner} {...props} />;
+}
+
+/** A compact warning whose tap leads to the remedy. */
+export function WarningButton({message, isError, style, onPress}) {
+  const {colors} = useTheme();
+  const backgroundColor = isError ? colors.dangerSoft : colors.accentSoft;
+  return (
+    <Touchable
+      style={[styles.warning, {backgroundColor}, style]}
+      onPress={onPress}>
+      <TriangleAlert size={16} color={colors.text} />
+      <AppText variant="caption" style={styles.warningText}>
+        {message}
+      </AppText>
+      <ChevronRight size={16} color={colors.text} />
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
   field: {flexGrow: 1, maxWidth: '100%'},
-  switch: {marginRight: SPACING.sm},
+  banner: {borderRadius: RADIUS.md},
+  warning: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.md,
+  },
+  warningText: {flex: 1, fontWeight: '600'},
 });

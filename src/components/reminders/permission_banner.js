@@ -1,15 +1,9 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {observer} from 'mobx-react';
-import {StyleSheet} from 'react-native';
 import {t} from '../../i18n';
 import {useStore} from '../../stores/context';
-import {RADIUS} from '../../theme';
 import {AppText} from '../controls/app_text';
-import {Banner} from '../controls/banner';
-
-export function FormBanner(props) {
-  return <Banner style={styles.banner} {...props} />;
-}
+import {FormBanner, WarningButton} from './form_parts';
 
 /** The prompt for the permission `name`, shown only while it is refused. */
 export const PermissionBanner = observer(function PermissionBanner({name}) {
@@ -22,7 +16,7 @@ export const PermissionBanner = observer(function PermissionBanner({name}) {
     <>
       <FormBanner
         icon={TriangleAlert}
-        isError={name !== 'exactAlarms'}
+        isError
         message={t(`reminders.permissions.prompts.${name}`)}
         actionLabel={t('reminders.permissions.openSettings')}
         onAction={() => reminderStore.resolvePermission(name)}
@@ -38,19 +32,22 @@ export const PermissionBanner = observer(function PermissionBanner({name}) {
 
 /** What a time reminder still needs, and why, before the system asks. */
 export const NotificationStatus = observer(function NotificationStatus() {
-  const status = useStore().reminderStore.permissions.notifications;
-  if (status === 'undetermined') {
+  const {reminderStore} = useStore();
+  const {notifications, exactAlarms} = reminderStore.permissions;
+  if (notifications === 'undetermined') {
     return (
       <AppText variant="caption" color="textMuted">
         {t('reminders.time.reason')}
       </AppText>
     );
   }
-  return (
-    <PermissionBanner
-      name={status === 'granted' ? 'exactAlarms' : 'notifications'}
-    />
-  );
+  if (notifications === 'granted' && exactAlarms === 'denied') {
+    return (
+      <WarningButton
+        message={t('reminders.permissions.prompts.exactAlarms')}
+        onPress={() => reminderStore.resolvePermission('exactAlarms')}
+      />
+    );
+  }
+  return <PermissionBanner name="notifications" />;
 });
-
-const styles = StyleSheet.create({banner: {borderRadius: RADIUS.md}});

@@ -11,6 +11,7 @@ import {observer} from 'mobx-react';
 import {useMemo, useState} from 'react';
 import {Keyboard, ScrollView, StyleSheet, View} from 'react-native';
 import {SheetManager} from 'react-native-actions-sheet';
+import {getLocalDay, getLocalTime} from '../../domain/dates';
 import {
   hasSameSchedule,
   hasUpcomingReminder,
@@ -20,7 +21,7 @@ import {
 } from '../../domain/schedule';
 import {truncateText} from '../../domain/text';
 import {t} from '../../i18n';
-import {formatDateTime, formatDayRange} from '../../i18n/dates';
+import {formatDateTime, formatDayRange, formatTime} from '../../i18n/dates';
 import {useStore} from '../../stores/context';
 import {SPACING} from '../../theme';
 import {Chip} from '../controls/chip';
@@ -61,13 +62,19 @@ function describeDate(note) {
     : {icon: CalendarDays, value};
 }
 
-function describeTime({remindAt}) {
-  const value = formatDateTime(remindAt);
-  if (remindAt > Date.now()) {
-    return {icon: AlarmClock, value};
-  }
-  const spokenValue = t('reminders.chips.passed', {value});
-  return {icon: AlarmClockCheck, value, spokenValue, hasPassed: true};
+function describeTime({dateStart, remindAt}) {
+  const dateTime = formatDateTime(remindAt);
+  const hasPassed = remindAt <= Date.now();
+  // The date chip beside it may already name the day.
+  const isOnStartDay = getLocalDay(remindAt) === dateStart;
+  return {
+    icon: hasPassed ? AlarmClockCheck : AlarmClock,
+    value: isOnStartDay ? formatTime(getLocalTime(remindAt)) : dateTime,
+    spokenValue: hasPassed
+      ? t('reminders.chips.passed', {value: dateTime})
+      : dateTime,
+    hasPassed,
+  };
 }
 
 function describePlace({label}) {

@@ -1,11 +1,7 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {observer} from 'mobx-react';
 import {t} from '../../i18n';
 import {useStore} from '../../stores/context';
-import {createStylesHook, RADIUS, SPACING, useTheme} from '../../theme';
-import {AppText} from '../controls/app_text';
-import {Touchable} from '../controls/touchable';
+import {WarningButton} from './form_parts';
 
 function findWarning(reminderStore, requiredNames, attemptedNames) {
   const name =
@@ -39,35 +35,10 @@ export const ScheduleWarning = observer(function ScheduleWarning({
   attemptedNames = [],
   style,
 }) {
-  const styles = useStyles();
-  const {colors} = useTheme();
   const warning = findWarning(
     useStore().reminderStore,
     requiredNames,
     attemptedNames,
   );
-  return (
-    warning && (
-      <Touchable style={[styles.warning, style]} onPress={warning.onPress}>
-        <TriangleAlert size={16} color={colors.danger} />
-        <AppText variant="caption" style={styles.message}>
-          {warning.message}
-        </AppText>
-        <ChevronRight size={16} color={colors.text} />
-      </Touchable>
-    )
-  );
+  return warning && <WarningButton isError style={style} {...warning} />;
 });
-
-const useStyles = createStylesHook(colors => ({
-  warning: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.xs,
-    borderRadius: RADIUS.md,
-    backgroundColor: colors.dangerSoft,
-  },
-  message: {flex: 1, fontWeight: '600'},
-}));

@@ -14,11 +14,10 @@ import {t} from '../../i18n';
 import {formatTime} from '../../i18n/dates';
 import {useStore} from '../../stores/context';
 import {AppText} from '../controls/app_text';
-import {Button} from '../controls/button';
 import {Chip} from '../controls/chip';
 import {DateField, TimeField} from '../controls/date_field';
 import {FieldError} from '../controls/text_field';
-import {ChipGroup, FieldRow} from './form_parts';
+import {ChipGroup, FieldRow, FormActions} from './form_parts';
 import {NotificationStatus} from './permission_banner';
 
 export function TimeForm({noteId, onDone}) {
@@ -52,8 +51,7 @@ export function TimeForm({noteId, onDone}) {
 
   return (
     <>
-      <NotificationStatus />
-      <ChipGroup role="radiogroup">
+      <ChipGroup>
         {presets.map(({name, instant}) => (
           <Chip
             key={name}
@@ -84,15 +82,13 @@ export function TimeForm({noteId, onDone}) {
           })}
         </AppText>
       )}
+      <NotificationStatus />
       <FieldError message={failure && t(`reminders.time.errors.${failure}`)} />
-      <Button label={t('common.save')} onPress={saveReminder} />
-      {initialNote.remindAt !== null && (
-        <Button
-          label={t('reminders.time.remove')}
-          variant="danger"
-          onPress={removeReminder}
-        />
-      )}
+      <FormActions
+        removeLabel={t('reminders.time.remove')}
+        onRemove={initialNote.remindAt ? removeReminder : null}
+        onSave={saveReminder}
+      />
     </>
   );
 }

@@ -1,6 +1,5 @@
 import {observer} from 'mobx-react';
-import moment from 'moment';
-import {useLayoutEffect, useState} from 'react';
+import {useLayoutEffect, useRef, useState} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {NoteMonth} from '../../components/calendar/note_month';
 import {NoteRow} from '../../components/cells/note_row';
@@ -18,21 +17,31 @@ import {
 import {ScheduleWarning} from '../../components/reminders/schedule_warning';
 import {useToday} from '../../components/reminders/use_today';
 import {listDayNotes} from '../../domain/calendar';
-import {getFirstDay, getLocalDay, getMonth} from '../../domain/dates';
+import {
+  getFirstDay,
+  getLocalDay,
+  getLocalTime,
+  getMonth,
+} from '../../domain/dates';
 import {
   getReminderInstant,
   listRequiredPermissions,
 } from '../../domain/schedule';
 import {t} from '../../i18n';
-import {formatDay, formatDayRange} from '../../i18n/dates';
+import {formatDay, formatDayRange, formatTime} from '../../i18n/dates';
 import {useStore} from '../../stores/context';
 import {SPACING} from '../../theme';
 import {useOpenNote} from '../../utils/use_open_note';
 
+const ROW_HEIGHT = 64;
+const BUTTON_CLEARANCE = NEW_NOTE_BUTTON_SIZE + 2 * SPACING.md;
+
 function describeDetails(note, day) {
   const instant = getReminderInstant(note);
   return [
-    instant && getLocalDay(instant) === day && moment(instant).format('LT'),
+    instant &&
+      getLocalDay(instant) === day &&
+      formatTime(getLocalTime(instant)),
     note.dateEnd && formatDayRange(note.dateStart, note.dateEnd),
     getListProgress(note),
   ].filter(Boolean);
@@ -66,10 +75,31 @@ function EmptyDay() {
   );
 }
 
+/** On a small screen the month fills the list and hides the day's notes. */
+function useFirstRowScroll() {
+  const listRef = useRef(null);
+  const heightsRef = useRef({list: 0, header: 0});
+
+  function createLayoutHandler(name) {
+    return ({nativeEvent}) => {
+      heightsRef.current[name] = nativeEvent.layout.height;
+    };
+  }
+
+  function revealFirstRow() {
+    const {list, header} = heightsRef.current;
+    const offset = Math.max(0, header + ROW_HEIGHT - list);
+    listRef.current.scrollToOffset({offset});
+  }
+
+  return {listRef, createLayoutHandler, revealFirstRow};
+}
+
 export const CalendarScreen = observer(function CalendarScreen({navigation}) {
   const {reminderStore} = useStore();
   const openNote = useOpenNote();
   const today = useToday();
+  const {listRef, createLayoutHandler, revealFirstRow} = useFirstRowScroll();
   // Null follows today, also past midnight.
   const [pickedDay, setPickedDay] = useState(null);
   const day = pickedDay ?? today;
@@ -92,12 +122,17 @@ export const CalendarScreen = observer(function CalendarScreen({navigation}) {
     setPickedDay(month === getMonth(today) ? null : getFirstDay(month));
   }
 
+  function showDay(pressedDay) {
+    setPickedDay(pressedDay);
+    revealFirstRow();
+  }
+
   const header = (
-    <>
+    <View onLayout={createLayoutHandler('header')}>
       <NoteMonth
         month={getMonth(day)}
         selectedDay={day}
-        onPressDay={setPickedDay}
+        onPressDay={showDay}
         onChangeMonth={showMonth}
       />
       <AppText variant="bodyStrong" role="heading" style={styles.dayHeading}>
@@ -109,17 +144,19 @@ export const CalendarScreen = observer(function CalendarScreen({navigation}) {
         )}
         style={styles.warning}
       />
-    </>
+    </View>
   );
 
   return (
     <View style={styles.fill}>
       <FlatList
+        ref={listRef}
         data={notes}
         renderItem={({item}) => <DayNoteRow noteId={item.id} day={day} />}
         ListHeaderComponent={header}
         ListEmptyComponent={EmptyDay}
         contentContainerStyle={styles.content}
+        onLayout={createLayoutHandler('list')}
       />
       <NewNoteButton
         onSelectKind={kind =>
@@ -129,8 +166,6 @@ export const CalendarScreen = observer(function CalendarScreen({navigation}) {
     </View>
   );
 });
-
-const BUTTON_CLEARANCE = NEW_NOTE_BUTTON_SIZE + 2 * SPACING.md;
 
 const styles = StyleSheet.create({
   fill: {flex: 1},

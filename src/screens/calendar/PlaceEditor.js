@@ -23,7 +23,7 @@ import {t} from '../../i18n';
 import {useServices, useStore} from '../../stores/context';
 import {SPACING} from '../../theme';
 
-const RADIUS_OPTIONS = [MIN_RADIUS_M, DEFAULT_RADIUS_M, 200, 300, MAX_RADIUS_M];
+const RADIUS_OPTIONS = [MIN_RADIUS_M, DEFAULT_RADIUS_M, 300, MAX_RADIUS_M];
 
 function RadiusField({value, onChange}) {
   const label = t('reminders.place.radius');
@@ -32,13 +32,14 @@ function RadiusField({value, onChange}) {
       <AppText variant="label" color="textMuted" aria-hidden>
         {label}
       </AppText>
-      <ChipGroup role="radiogroup" aria-label={label}>
+      <ChipGroup aria-label={label}>
         {RADIUS_OPTIONS.map(radius => (
           <Chip
             key={radius}
             role="radio"
             label={t('reminders.place.radiusValue', {radius})}
             isSelected={radius === value}
+            style={styles.radius}
             onPress={() => onChange(radius)}
           />
         ))}
@@ -172,4 +173,7 @@ export function PlaceEditorScreen({navigation, route}) {
   );
 }
 
-const styles = StyleSheet.create({field: {gap: SPACING.sm}});
+const styles = StyleSheet.create({
+  field: {gap: SPACING.sm},
+  radius: {flexGrow: 1, paddingHorizontal: SPACING.sm},
+});

@@ -14,7 +14,8 @@ import {Row} from '../../cells/row';
 import {Section} from '../../cells/section';
 import {Button} from '../../controls/button';
 import {IconButton} from '../../controls/icon_button';
-import {FormBanner, PermissionBanner} from '../../reminders/permission_banner';
+import {FormBanner} from '../../reminders/form_parts';
+import {PermissionBanner} from '../../reminders/permission_banner';
 import {Sheet} from '../sheet';
 
 const PlaceRow = observer(function PlaceRow({place, noteId, onSelect, onEdit}) {
