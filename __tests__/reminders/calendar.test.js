@@ -1,8 +1,13 @@
 import {screen, within} from '@testing-library/react-native';
 import {setLanguage} from '../../src/i18n';
-import {setClock} from '../../test/reminders/clock';
+import {stopClock} from '../../test/reminders/clock';
 import {createReminderStore} from '../../test/reminders/store';
-import {changeText, openTab, pressButton, renderApp} from '../../test/render_app';
+import {
+  changeText,
+  openTab,
+  pressButton,
+  renderApp,
+} from '../../test/render_app';
 import {restartStore} from '../../test/store';
 
 const DENTIST = {title: 'Dentist', dateStart: '2027-06-15'};
@@ -24,27 +29,37 @@ async function startNoteOnDay(user, dayName) {
   await pressButton(user, 'Text');
 }
 
-beforeEach(() => setClock('2027-06-10 12:00'));
+beforeEach(() => stopClock('2027-06-10 12:00'));
 
 test('the calendar opens on today, with a hint for an empty day', async () => {
   await renderCalendar();
 
-  expect(getDayCell('June 10')).toHaveAccessibleName('Thursday, June 10, 2027, Today, selected');
+  expect(getDayCell('June 10')).toHaveAccessibleName(
+    'Thursday, June 10, 2027, Today, selected',
+  );
   expect(screen.getByText(/Nothing on this day yet/)).toBeOnTheScreen();
 });
 
 test('a day has a dot, and a range has a bar that continues into the next week', async () => {
   await renderCalendar({notes: [DENTIST, TRIP]});
 
-  expect(within(getDayCell('June 15')).getByTestId('day-dot')).toBeOnTheScreen();
-  expect(within(getDayCell('June 21')).getByTestId('range-bar')).toBeOnTheScreen();
+  expect(
+    within(getDayCell('June 15')).getByTestId('day-dot'),
+  ).toBeOnTheScreen();
+  expect(
+    within(getDayCell('June 21')).getByTestId('range-bar'),
+  ).toBeOnTheScreen();
   expect(screen.getAllByTestId('range-bar')).toHaveLength(4);
 });
 
 test('weeks start on the locale’s first weekday', async () => {
-  await renderCalendar({prepareStore: () => setLanguage('en', {firstWeekday: 1})});
+  await renderCalendar({
+    prepareStore: () => setLanguage('en', {firstWeekday: 1}),
+  });
 
-  expect(screen.getAllByLabelText(/, 2027/)[0]).toHaveAccessibleName('Monday, May 31, 2027');
+  expect(screen.getAllByLabelText(/, 2027/)[0]).toHaveAccessibleName(
+    'Monday, May 31, 2027',
+  );
 });
 
 test('tapping a day lists only its notes', async () => {

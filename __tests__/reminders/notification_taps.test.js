@@ -1,5 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
-import {parseInstant, setClock} from '../../test/reminders/clock';
+import {parseInstant, setClock, stopClock} from '../../test/reminders/clock';
 import {FakeNotifier} from '../../test/reminders/FakeNotifier';
 import {
   closeSheetWith,
@@ -23,7 +23,7 @@ function buildColdStartOptions() {
   return {notes: [NOTE], services: {notifier}};
 }
 
-beforeEach(() => setClock('2027-06-10 12:00'));
+beforeEach(() => stopClock('2027-06-10 12:00'));
 
 test('a reminder set 2 minutes ahead arrives, and tapping it opens the note', async () => {
   const {notifier, user} = await renderEditor();

@@ -1,6 +1,11 @@
 import {act, screen} from '@testing-library/react-native';
-import {parseInstant, setClock} from '../../test/reminders/clock';
-import {pressAndSettle, renderEditor, turnOnSwitch} from '../../test/reminders/screens';
+import {parseInstant, stopClock} from '../../test/reminders/clock';
+import {
+  closeSheetWith,
+  pressAndSettle,
+  renderEditor,
+  pressCheckbox,
+} from '../../test/reminders/screens';
 import {createReminderServices} from '../../test/reminders/services';
 import {assignMarket, reopenApp} from '../../test/reminders/store';
 import {changeText, renderApp} from '../../test/render_app';
@@ -25,7 +30,7 @@ async function renderSettings(permissions) {
   return {...context, ...context.services};
 }
 
-beforeEach(() => setClock('2027-06-10 12:00'));
+beforeEach(() => stopClock('2027-06-10 12:00'));
 
 describe('location', () => {
   test('when denied, adding a place shows the settings prompt and the note saves without a place', async () => {
@@ -36,8 +41,23 @@ describe('location', () => {
     await pressAndSettle(user, 'Where I am now');
 
     expect(screen.getByText('Allow location in settings')).toBeOnTheScreen();
-    const {store} = await createTestStore({services: {storage: storage.clone()}});
-    expect(store.noteStore.activeNotes).toMatchObject([{title: 'Pharmacy', placeId: null}]);
+    const {store} = await createTestStore({
+      services: {storage: storage.clone()},
+    });
+    expect(store.noteStore.activeNotes).toMatchObject([
+      {title: 'Pharmacy', placeId: null},
+    ]);
+  });
+
+  test('the prompt stays under the place field after the sheet closes', async () => {
+    const {user} = await renderWithPermissions({location: 'denied'});
+
+    await pressAndSettle(user, 'Add place');
+    await closeSheetWith(user, 'Done');
+
+    expect(
+      screen.getByRole('button', {name: 'Allow location in settings'}),
+    ).toBeOnTheScreen();
   });
 
   test('the prompt’s button opens the system settings', async () => {
@@ -50,13 +70,15 @@ describe('location', () => {
   });
 
   test('the reason is shown before the system asks', async () => {
-    const {location, user} = await renderWithPermissions({location: 'undetermined'});
+    const {location, user} = await renderWithPermissions({
+      location: 'undetermined',
+    });
     await pressAndSettle(user, 'Add place');
 
     await pressAndSettle(user, 'Where I am now');
     expect(screen.getByText(/even when the app is closed/)).toBeOnTheScreen();
     expect(location.permission).toBe('undetermined');
-    await pressAndSettle(user, 'Continue');
+    await closeSheetWith(user, 'Continue');
 
     expect(screen.getByText('Found 35.68124, 139.76712')).toBeOnTheScreen();
   });
@@ -66,11 +88,15 @@ describe('location', () => {
 
     await pressAndSettle(user, 'Add place');
 
-    expect(screen.getByText('Needs precise location, allowed all the time')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Needs precise location, allowed all the time'),
+    ).toBeOnTheScreen();
   });
 
   test('when revoked, it shows on a note with a place', async () => {
-    const {appState, location} = await renderEditor({prepareStore: assignMarket});
+    const {appState, location} = await renderEditor({
+      prepareStore: assignMarket,
+    });
 
     location.permission = 'denied';
     await act(() => reopenApp(appState));
@@ -81,49 +107,69 @@ describe('location', () => {
 
 describe('notifications', () => {
   test('they are requested at the first save, after the reason', async () => {
-    const {notifier, user} = await renderWithPermissions({notifications: 'undetermined'});
+    const {notifier, user} = await renderWithPermissions({
+      notifications: 'undetermined',
+    });
 
     await pressAndSettle(user, 'Add time');
-    expect(screen.getByText(/Reminders arrive as notifications/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/Reminders arrive as notifications/),
+    ).toBeOnTheScreen();
     expect(notifier.listCalls('requestPermission')).toHaveLength(0);
-    await pressAndSettle(user, 'Save');
+    await closeSheetWith(user, 'Save');
 
     expect(notifier.listTriggers()).toHaveLength(1);
   });
 
   test('when refused, the prompt appears and no time is saved', async () => {
-    const {getNote, user} = await renderWithPermissions({notifications: 'denied'});
+    const {getNote, user} = await renderWithPermissions({
+      notifications: 'denied',
+    });
 
     await pressAndSettle(user, 'Add time');
     await pressAndSettle(user, 'Save');
 
-    expect(screen.getByText('Allow notifications in settings')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Allow notifications in settings'),
+    ).toBeOnTheScreen();
     expect(getNote().remindAt).toBeNull();
   });
 
   test('when refused, a date saves without its reminder', async () => {
-    const {getNote, user} = await renderWithPermissions({notifications: 'denied'});
+    const {getNote, user} = await renderWithPermissions({
+      notifications: 'denied',
+    });
 
     await pressAndSettle(user, 'Add date');
     changeText('Day', '2027-06-18');
-    turnOnSwitch('Remind me at 9:00 AM');
+    await pressCheckbox(user, 'Remind me at 9:00 AM');
     await pressAndSettle(user, 'Save');
 
-    expect(screen.getByText('The date was saved without its reminder.')).toBeOnTheScreen();
-    expect(getNote()).toMatchObject({dateStart: '2027-06-18', remindsOnStartDay: false});
+    expect(
+      screen.getByText('The date was saved without its reminder.'),
+    ).toBeOnTheScreen();
+    expect(getNote()).toMatchObject({
+      dateStart: '2027-06-18',
+      remindsOnStartDay: false,
+    });
   });
 
   test.each([
     ['an upcoming reminder', UPCOMING, 1],
     ['a past reminder', {remindAt: parseInstant('2027-06-09 18:00')}, 0],
-  ])('when revoked, a note with %s, %j, has %i warnings', async (_, fields, expected) => {
-    const {appState, notifier} = await renderEditor({fields});
+  ])(
+    'when revoked, a note with %s, %j, has %i warnings',
+    async (_, fields, expected) => {
+      const {appState, notifier} = await renderEditor({fields});
 
-    notifier.permissions.notifications = 'denied';
-    await act(() => reopenApp(appState));
+      notifier.permissions.notifications = 'denied';
+      await act(() => reopenApp(appState));
 
-    expect(screen.queryAllByText('Allow notifications in settings')).toHaveLength(expected);
-  });
+      expect(
+        screen.queryAllByText('Allow notifications in settings'),
+      ).toHaveLength(expected);
+    },
+  );
 
   test('a reminder restored to a new phone asks for them on its note', async () => {
     const {notifier, user} = await renderEditor({
@@ -140,7 +186,7 @@ describe('notifications', () => {
     const {notifier, user} = await renderEditor();
     notifier.error = new Error('The alarm could not be set');
     await pressAndSettle(user, 'Add time');
-    await pressAndSettle(user, 'Save');
+    await closeSheetWith(user, 'Save');
 
     notifier.error = null;
     await pressAndSettle(user, /Reminders couldn’t be set/);

@@ -1,17 +1,28 @@
 import {act, screen} from '@testing-library/react-native';
-import {pressAndSettle, renderEditor} from '../../test/reminders/screens';
-import {addNotesWithPlaces, assignMarket, MARKET} from '../../test/reminders/store';
+import {stopClock} from '../../test/reminders/clock';
+import {
+  closeSheetWith,
+  pressAndSettle,
+  renderEditor,
+  waitForSheetToClose,
+} from '../../test/reminders/screens';
+import {
+  addNotesWithPlaces,
+  assignMarket,
+  MARKET,
+} from '../../test/reminders/store';
 import {changeText, pressDialogButton} from '../../test/render_app';
-import {waitForNextTask} from '../../test/store';
 
 const POSITION_LABEL = 'Coordinates or map link';
 
 async function renderNewPlace(rowName = POSITION_LABEL) {
   const context = await renderEditor();
   await pressAndSettle(context.user, 'Add place');
-  await pressAndSettle(context.user, rowName);
+  await closeSheetWith(context.user, rowName);
   return context;
 }
+
+beforeEach(() => stopClock('2027-06-10 12:00'));
 
 test('the current location becomes a region of 150 m', async () => {
   const {location, notifier, user} = await renderNewPlace('Where I am now');
@@ -20,7 +31,9 @@ test('the current location becomes a region of 150 m', async () => {
   await pressAndSettle(user, 'Save');
 
   expect(screen.getByLabelText('Place reminder: Station')).toBeOnTheScreen();
-  expect(notifier.regions).toMatchObject([{...location.position, radiusM: 150}]);
+  expect(notifier.regions).toMatchObject([
+    {...location.position, radiusM: 150},
+  ]);
 });
 
 test('a pasted map link supplies the position and the name', async () => {
@@ -30,7 +43,9 @@ test('a pasted map link supplies the position and the name', async () => {
   await user.press(screen.getByRole('radio', {name: '500 m'}));
   await pressAndSettle(user, 'Save');
 
-  expect(notifier.regions).toMatchObject([{label: 'Bakery', lat: 35.5, lng: 139.5, radiusM: 500}]);
+  expect(notifier.regions).toMatchObject([
+    {label: 'Bakery', lat: 35.5, lng: 139.5, radiusM: 500},
+  ]);
 });
 
 test.each([
@@ -89,16 +104,18 @@ test('a saved place is chosen with one tap', async () => {
 
   await pressAndSettle(user, 'Add place');
   await user.press(screen.getByRole('radio', {name: 'Corner market, 150 m'}));
-  await act(waitForNextTask);
+  await waitForSheetToClose();
 
   expect(notifier.regions).toEqual([MARKET]);
 });
 
 test('a place taken off a note stays saved', async () => {
-  const {notifier, store, user} = await renderEditor({prepareStore: assignMarket});
+  const {notifier, store, user} = await renderEditor({
+    prepareStore: assignMarket,
+  });
 
   await pressAndSettle(user, 'Place reminder: Corner market');
-  await pressAndSettle(user, 'Remove from this note');
+  await closeSheetWith(user, 'Remove from this note');
 
   expect(notifier.regions).toHaveLength(0);
   expect(store.placeStore.sortedPlaces).toEqual([MARKET]);
@@ -107,17 +124,21 @@ test('a place taken off a note stays saved', async () => {
 test('deleting a place in use says how many notes lose it', async () => {
   const {getNote, user} = await renderEditor({prepareStore: assignMarket});
   await pressAndSettle(user, 'Place reminder: Corner market');
-  await pressAndSettle(user, 'Edit Corner market');
+  await closeSheetWith(user, 'Edit Corner market');
 
   await pressAndSettle(user, 'Delete place');
-  expect(screen.getByText('1 note will no longer remind you there.')).toBeOnTheScreen();
+  expect(
+    screen.getByText('1 note will no longer remind you there.'),
+  ).toBeOnTheScreen();
   await pressDialogButton(user, 'Delete');
 
   expect(getNote().placeId).toBeNull();
 });
 
 test('the 21st place is refused with a message', async () => {
-  const {user} = await renderEditor({prepareStore: store => addNotesWithPlaces(store, 20)});
+  const {user} = await renderEditor({
+    prepareStore: store => addNotesWithPlaces(store, 20),
+  });
 
   await pressAndSettle(user, 'Add place');
 

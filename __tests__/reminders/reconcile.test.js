@@ -1,6 +1,10 @@
 import {buildTestNote} from '../../test/builders';
-import {parseInstant, setClock} from '../../test/reminders/clock';
-import {createReminderStore, listTitles, reopenApp} from '../../test/reminders/store';
+import {parseInstant, setClock, stopClock} from '../../test/reminders/clock';
+import {
+  createReminderStore,
+  listTitles,
+  reopenApp,
+} from '../../test/reminders/store';
 import {restartStore, waitForNextTask} from '../../test/store';
 
 const MINUTE_MS = 60 * 1000;
@@ -22,23 +26,30 @@ function buildNoteSeries(count, intervalMs = MINUTE_MS) {
 }
 
 function createStoreWithReminder(fields) {
-  return createReminderStore({notes: [{...buildTimedNote('18:00'), ...fields}]});
+  return createReminderStore({
+    notes: [{...buildTimedNote('18:00'), ...fields}],
+  });
 }
 
-beforeEach(() => {
-  jest.useFakeTimers({doNotFake: ['Date']});
-  setTime('07:00');
-});
+beforeEach(() => stopClock('2027-06-10 07:00'));
 
 describe('the rolling window', () => {
   test('of 70 reminders and then an earlier one, the soonest 50 are pending', async () => {
     const notes = buildNoteSeries(70);
-    const {noteStore, notifier, reminderStore} = await createReminderStore({notes});
+    const {noteStore, notifier, reminderStore} = await createReminderStore({
+      notes,
+    });
     const {title, remindAt} = buildTimedNote('08:00');
 
-    await reminderStore.setReminder(noteStore.createNote({kind: 'text', title}), {remindAt});
+    await reminderStore.setReminder(
+      noteStore.createNote({kind: 'text', title}),
+      {remindAt},
+    );
 
-    expect(listTitles(notifier.listTriggers())).toEqual([title, ...listTitles(notes.slice(0, 49))]);
+    expect(listTitles(notifier.listTriggers())).toEqual([
+      title,
+      ...listTitles(notes.slice(0, 49)),
+    ]);
   });
 
   test('each delivery refills the window until all 70 have fired', async () => {
@@ -60,28 +71,38 @@ describe('the rolling window', () => {
     setTime('10:00');
     await notifier.deliverDue();
 
-    expect(listTitles(notifier.displayed).sort()).toEqual(listTitles(notes).sort());
+    expect(listTitles(notifier.displayed).sort()).toEqual(
+      listTitles(notes).sort(),
+    );
   });
 
   test.each([
     [50, []],
     [51, ['49']],
   ])('with %i reminders, %p asks to open the app', async (count, expected) => {
-    const {notifier} = await createReminderStore({notes: buildNoteSeries(count)});
+    const {notifier} = await createReminderStore({
+      notes: buildNoteSeries(count),
+    });
 
-    const triggers = notifier.listTriggers().filter(({body}) => body.includes('Open Memoniwa'));
+    const triggers = notifier
+      .listTriggers()
+      .filter(({body}) => body.includes('Open Memoniwa'));
 
     expect(listTitles(triggers)).toEqual(expected);
   });
 
   test('a reminder that never got into the window is shown at the next launch', async () => {
-    const {notifier, store} = await createReminderStore({notes: buildNoteSeries(51)});
+    const {notifier, store} = await createReminderStore({
+      notes: buildNoteSeries(51),
+    });
     notifier.triggers.clear();
 
     setTime('20:00');
     await (await restartStore(store)).reminderStore.reconcile();
 
-    expect(notifier.displayed).toMatchObject([{title: '50', body: 'Missed: Today 10:50 AM'}]);
+    expect(notifier.displayed).toMatchObject([
+      {title: '50', body: 'Missed: Today 10:50 AM'},
+    ]);
   });
 });
 
@@ -130,7 +151,10 @@ test('a new process sets a listed trigger again', async () => {
 
   await (await restartStore(store)).reminderStore.reconcile();
 
-  expect(listTitles(notifier.listCalls('schedule'))).toEqual(['18:00', '18:00']);
+  expect(listTitles(notifier.listCalls('schedule'))).toEqual([
+    '18:00',
+    '18:00',
+  ]);
 });
 
 test('a second reconcile only reads', async () => {
@@ -143,7 +167,9 @@ test('a second reconcile only reads', async () => {
 });
 
 test('restoring a note from the trash brings its reminder back', async () => {
-  const {noteId, noteStore, notifier} = await createStoreWithReminder({deletedAt: Date.now()});
+  const {noteId, noteStore, notifier} = await createStoreWithReminder({
+    deletedAt: Date.now(),
+  });
   expect(notifier.listTriggers()).toEqual([]);
 
   noteStore.restoreNote(noteId);
@@ -167,7 +193,8 @@ test('typing reconciles once, after a pause', async () => {
 });
 
 test('leaving the app right after typing updates the notification', async () => {
-  const {appState, noteId, noteStore, notifier} = await createStoreWithReminder();
+  const {appState, noteId, noteStore, notifier} =
+    await createStoreWithReminder();
 
   noteStore.editNote(noteId, {title: 'Tea'});
   appState.setForeground(false);
@@ -202,7 +229,9 @@ test('a reminder still fires after exact alarms are denied', async () => {
 });
 
 test('a time that passes during the permission prompt is refused', async () => {
-  const {noteId, notifier, reminderStore} = await createReminderStore({notes: [{title: 'Tea'}]});
+  const {noteId, notifier, reminderStore} = await createReminderStore({
+    notes: [{title: 'Tea'}],
+  });
   notifier.permissions.notifications = 'undetermined';
   notifier.requestPermission = async () => {
     notifier.permissions.notifications = 'granted';
@@ -210,14 +239,24 @@ test('a time that passes during the permission prompt is refused', async () => {
   };
   const {remindAt} = buildTimedNote('07:01');
 
-  expect(await reminderStore.setReminder(noteId, {remindAt})).toBe('timePassed');
+  expect(await reminderStore.setReminder(noteId, {remindAt})).toBe(
+    'timePassed',
+  );
 });
 
 test.each([
-  [{title: 'Shop', items: [{text: 'Rice', checked: true}, 'Milk', '', 'Eggs']}, 'Shop', 'Milk, Eggs'],
+  [
+    {title: 'Shop', items: [{text: 'Rice', checked: true}, 'Milk', '', 'Eggs']},
+    'Shop',
+    'Milk, Eggs',
+  ],
   [{title: 'Shop', items: [...'abcdefg']}, 'Shop', 'a, b, c, d, e and 2 more'],
   [{title: 'Shop', items: [{text: 'Rice', checked: true}]}, 'Shop', 'All done'],
-  [{title: 'Call', body: 'Ask Mio\n\nabout Sunday'}, 'Call', 'Ask Mio about Sunday'],
+  [
+    {title: 'Call', body: 'Ask Mio\n\nabout Sunday'},
+    'Call',
+    'Ask Mio about Sunday',
+  ],
   [{title: '', body: '\nCall Mio\nabout Sunday'}, 'Call Mio', 'about Sunday'],
   [{title: ''}, 'Reminder', ''],
 ])('the notification of %j is "%s": "%s"', async (fields, title, body) => {

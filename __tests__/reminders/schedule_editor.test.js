@@ -2,7 +2,7 @@ import {act, render, screen} from '@testing-library/react-native';
 import {Profiler} from 'react';
 import {ScheduleChips} from '../../src/components/reminders/schedule_chips';
 import {StoreContext} from '../../src/stores/context';
-import {parseInstant, setClock} from '../../test/reminders/clock';
+import {parseInstant, setClock, stopClock} from '../../test/reminders/clock';
 import {
   closeSheetWith,
   pressAndSettle,
@@ -26,7 +26,7 @@ async function renderChips(fields) {
   return {...context, onRender};
 }
 
-beforeEach(() => setClock('2027-06-10 12:00'));
+beforeEach(() => stopClock('2027-06-10 12:00'));
 
 test('a dated creature has a sign with its range', async () => {
   await renderApp({

@@ -7,10 +7,18 @@ export function parseInstant(localText) {
   return new Date(localText.replace(' ', 'T')).getTime();
 }
 
-/** Stops `Date.now()` at a local `YYYY-MM-DD HH:mm`. Timers keep running. */
+/** Fixes `Date.now()` at a local `YYYY-MM-DD HH:mm`, and fires no timer. */
 export function setClock(localText) {
   const instant = parseInstant(localText);
   jest.spyOn(Date, 'now').mockReturnValue(instant);
+}
+
+/** Like setClock, and timers then run only when the test advances them. */
+export function stopClock(localText) {
+  jest.useFakeTimers({
+    doNotFake: ['Date', 'nextTick', 'queueMicrotask', 'setImmediate'],
+  });
+  setClock(localText);
 }
 
 /** Repeats `defineTests` in three zones; the file needs TimeZoneEnvironment. */

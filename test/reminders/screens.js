@@ -2,8 +2,6 @@ import {act, screen, waitFor} from '@testing-library/react-native';
 import {openCreature, pressButton, renderApp} from '../render_app';
 import {waitForNextTask} from '../store';
 
-const SHEET_TIMEOUT_MS = 30_000;
-
 /** Opens the editor on a note titled "Dentist" that has `fields`. */
 export async function renderEditor({fields, ...options} = {}) {
   const context = await renderApp({
@@ -21,16 +19,11 @@ export async function pressAndSettle(user, name) {
   await act(waitForNextTask);
 }
 
-/** Waits out the closing animation, which would outlive the test. */
 export function waitForSheetToClose() {
-  return waitFor(
-    () =>
-      expect(
-        screen.queryByLabelText('Close', {includeHiddenElements: true}),
-      ).not.toBeOnTheScreen(),
-    {
-      timeout: SHEET_TIMEOUT_MS,
-    },
+  return waitFor(() =>
+    expect(
+      screen.queryByLabelText('Close', {includeHiddenElements: true}),
+    ).not.toBeOnTheScreen(),
   );
 }
 

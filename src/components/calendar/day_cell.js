@@ -22,16 +22,14 @@ function getNumberColor({isSelected, isToday, isOutsideMonth}) {
 }
 
 /**
- * One day of a MonthGrid. `children` go below its number, `description` is
- * read after its date, and `joinsPrevious` and `joinsNext` draw a range's band.
+ * One day of a MonthGrid. `children` go below its number, and
+ * `description` is read after its date.
  */
 export function DayCell({
   day,
   isToday,
   isOutsideMonth,
   isSelected = false,
-  joinsPrevious = false,
-  joinsNext = false,
   description,
   role = 'button',
   style,
@@ -56,23 +54,19 @@ export function DayCell({
       aria-checked={role === 'checkbox' ? isSelected : undefined}
       style={[styles.cell, style]}
       {...props}>
-      <View style={styles.numberRow}>
-        {joinsPrevious && <View style={[styles.band, styles.leftBand]} />}
-        {joinsNext && <View style={[styles.band, styles.rightBand]} />}
-        <View
-          style={[
-            styles.number,
-            isSelected && styles.selected,
-            isToday && styles.today,
-          ]}>
-          <AppText
-            variant="label"
-            color={getNumberColor({isSelected, isToday, isOutsideMonth})}
-            maxFontSizeMultiplier={GRID_FONT_SCALE_LIMIT}
-            style={isOutsideMonth && styles.outsideMonth}>
-            {getDayOfMonth(day)}
-          </AppText>
-        </View>
+      <View
+        style={[
+          styles.number,
+          isSelected && styles.selected,
+          isToday && styles.today,
+        ]}>
+        <AppText
+          variant="label"
+          color={getNumberColor({isSelected, isToday, isOutsideMonth})}
+          maxFontSizeMultiplier={GRID_FONT_SCALE_LIMIT}
+          style={isOutsideMonth && styles.outsideMonth}>
+          {getDayOfMonth(day)}
+        </AppText>
       </View>
       {children}
     </Container>
@@ -81,8 +75,8 @@ export function DayCell({
 
 const useStyles = createStylesHook(colors => ({
   cell: {flex: 1, minWidth: 0, paddingVertical: 2},
-  numberRow: {alignItems: 'center'},
   number: {
+    alignSelf: 'center',
     minWidth: NUMBER_SIZE,
     minHeight: NUMBER_SIZE,
     alignItems: 'center',
@@ -94,13 +88,4 @@ const useStyles = createStylesHook(colors => ({
   selected: {backgroundColor: colors.accent},
   today: {borderColor: colors.accentText},
   outsideMonth: {fontSize: 13, fontWeight: '400'},
-  band: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    width: '50%',
-    backgroundColor: colors.accentSoft,
-  },
-  leftBand: {left: 0},
-  rightBand: {right: 0},
 }));

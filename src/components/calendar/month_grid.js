@@ -11,7 +11,7 @@ import {
 } from '../../domain/dates';
 import {t} from '../../i18n';
 import {formatMonth} from '../../i18n/dates';
-import {SPACING, useTheme} from '../../theme';
+import {SPACING} from '../../theme';
 import {AppText} from '../controls/app_text';
 import {IconButton} from '../controls/icon_button';
 import {DayCell, GRID_FONT_SCALE_LIMIT} from './day_cell';
@@ -55,7 +55,7 @@ function MonthHeader({month, minimumDay, maximumDay, onChangeMonth}) {
 
 function WeekdayRow() {
   return (
-    <View aria-hidden style={styles.weekdays}>
+    <View aria-hidden style={styles.week}>
       {moment.weekdaysShort(true).map(name => (
         <AppText
           key={name}
@@ -86,7 +86,6 @@ export function MonthGrid({
   onPressDay,
   onChangeMonth,
 }) {
-  const {colors} = useTheme();
   const today = getToday();
   return (
     <View style={style}>
@@ -98,7 +97,7 @@ export function MonthGrid({
       />
       <WeekdayRow />
       {listGridWeeks(month).map(days => (
-        <View key={days[0]} style={[styles.week, {borderColor: colors.border}]}>
+        <View key={days[0]} style={styles.week}>
           {days.map(day => (
             <DayCell
               key={day}
@@ -121,7 +120,6 @@ export function MonthGrid({
 const styles = StyleSheet.create({
   header: {flexDirection: 'row', alignItems: 'center'},
   title: {flex: 1, paddingHorizontal: 10, paddingVertical: SPACING.sm},
-  week: {flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth},
-  weekdays: {flexDirection: 'row'},
+  week: {flexDirection: 'row'},
   weekday: {flex: 1, paddingBottom: SPACING.xs, textAlign: 'center'},
 });

@@ -1,7 +1,7 @@
 import {computed} from 'mobx';
 import {observer} from 'mobx-react';
 import {useMemo} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {buildDayMarks} from '../../domain/calendar';
 import {addMonths} from '../../domain/dates';
@@ -49,6 +49,7 @@ export const NoteMonth = observer(function NoteMonth({
     return {
       isSelected: day === selectedDay,
       description: count > 0 && t('reminders.noteCount', {count}),
+      style: styles.day,
       children: <DayMarks dotCount={dotCount} bars={bars} />,
     };
   }
@@ -68,6 +69,7 @@ export const NoteMonth = observer(function NoteMonth({
 });
 
 const useStyles = createStylesHook(colors => ({
+  day: {borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.border},
   month: {
     paddingHorizontal: 6,
     paddingBottom: SPACING.xs,

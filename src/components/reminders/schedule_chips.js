@@ -137,6 +137,7 @@ export const ScheduleChips = observer(function ScheduleChips({noteId}) {
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
+        style={styles.scrollView}
         contentContainerStyle={styles.chips}>
         {FIELDS.map(field => (
           <Chip
@@ -156,5 +157,7 @@ export const ScheduleChips = observer(function ScheduleChips({noteId}) {
 
 const styles = StyleSheet.create({
   container: {gap: SPACING.sm},
-  chips: {gap: SPACING.sm},
+  // The row scrolls through the editor's side padding, to the screen's edges.
+  scrollView: {marginHorizontal: -SPACING.xl},
+  chips: {gap: SPACING.sm, paddingHorizontal: SPACING.xl},
 });

@@ -148,7 +148,7 @@ export const CalendarScreen = observer(function CalendarScreen({navigation}) {
   );
 
   return (
-    <View style={styles.fill}>
+    <View testID="calendar" style={styles.fill}>
       <FlatList
         ref={listRef}
         data={notes}
