@@ -123,7 +123,7 @@ describe('crowns', () => {
   test('a crown is put on the chosen creature', async () => {
     const {user} = await renderCrownOwner([{title: 'Piano'}, {title: 'Curry'}]);
 
-    await pressButton(user, 'Put on Gold crown');
+    await pressButton(user, /Gold crown ×1/);
     await pressButton(user, 'Curry, egg');
 
     expect(screen.getByText('Worn by Curry')).toBeOnTheScreen();
@@ -134,7 +134,7 @@ describe('crowns', () => {
       {title: 'Piano', outfitId: 'gold_crown'},
     ]);
 
-    await pressButton(user, 'Change who wears Gold crown');
+    await pressButton(user, /Gold crown ×1/);
     await pressButton(user, 'Take off');
 
     expect(store.noteStore.activeNotes[0].outfitId).toBeNull();
@@ -143,7 +143,7 @@ describe('crowns', () => {
   test('with no creatures, the user is told to write a note', async () => {
     const {user} = await renderCrownOwner([]);
 
-    await pressButton(user, 'Put on Gold crown');
+    await pressButton(user, /Gold crown ×1/);
 
     expect(screen.getByText(/^Write a note, and/)).toBeOnTheScreen();
   });

@@ -38,7 +38,7 @@ test('removing a garden deletes the files of its frames', async () => {
   const {store, services, frame} = await createStoreWithPhoto();
   store.decorStore.addGarden('Work');
 
-  store.decorStore.removeGarden(frame.gardenId);
+  await store.decorStore.removeGarden(frame.gardenId);
 
   expect(await listFiles(services)).toEqual([]);
 });

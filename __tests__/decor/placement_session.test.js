@@ -82,6 +82,15 @@ test('a drop with no stock is refused', async () => {
   expect(session.error.code).toBe('outOfStock');
 });
 
+test('an item with no stock cannot be selected', async () => {
+  const {session} = await createSession();
+
+  session.toggleItem('balloons');
+
+  expect(session.selectedItemId).toBeNull();
+  expect(session.error.code).toBe('outOfStock');
+});
+
 test('moving a creature changes only its tile', async () => {
   const {store, session, noteId} = await createSession();
   const note = store.noteStore.getNote(noteId);

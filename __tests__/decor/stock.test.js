@@ -23,7 +23,9 @@ const OPERATIONS = {
   },
   addGarden: ({decorStore}, {index}) => decorStore.addGarden(`No. ${index}`),
   removeGarden({decorStore, gardenStore}, {index}) {
-    decorStore.removeGarden(selectElement(gardenStore.sortedGardens, index).id);
+    return decorStore.removeGarden(
+      selectElement(gardenStore.sortedGardens, index).id,
+    );
   },
 };
 

@@ -23,7 +23,7 @@ import {getItemName} from './placement_text';
 const SPRITE_SIZE = 54;
 
 // A finger that goes up takes the item; one that goes sideways scrolls the tray.
-const LIFT_DISTANCE = 6;
+const LIFT_DISTANCE = 8;
 
 const TrayItem = observer(function TrayItem({
   buildGesture,

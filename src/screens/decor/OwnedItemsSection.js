@@ -4,7 +4,6 @@ import {getNoteName} from '../../components/cells/note_text';
 import {Row} from '../../components/cells/row';
 import {Section} from '../../components/cells/section';
 import {AppText} from '../../components/controls/app_text';
-import {Button} from '../../components/controls/button';
 import {Touchable} from '../../components/controls/touchable';
 import {GrassBackdrop} from '../../components/decor/grass_backdrop';
 import {getItemName} from '../../components/decor/placement_text';
@@ -16,8 +15,9 @@ import {t} from '../../i18n';
 import {useStore} from '../../stores/context';
 import {SPACING} from '../../theme';
 
+const PAID_ITEM_IDS = [...CROWN_IDS, ...PACK_DECORATION_IDS];
 const FREE_ITEM_IDS = PLACEABLE_ITEM_IDS.filter(
-  itemId => !PACK_DECORATION_IDS.includes(itemId),
+  itemId => !PAID_ITEM_IDS.includes(itemId),
 );
 
 function ItemThumbnail({itemId, style}) {
@@ -28,74 +28,36 @@ function ItemThumbnail({itemId, style}) {
   );
 }
 
-const OwnedRow = observer(function OwnedRow({
-  itemId,
-  subtitle,
-  actionKey,
-  disabled,
-}) {
-  const count = useStore().shopStore.countOwned(itemId);
-  const applyItem = useApplyItem();
-  const name = getItemName(itemId);
-  return (
-    <Row
-      title={t('decor.owned.name', {name, count})}
-      subtitle={subtitle}
-      numberOfLines={3}
-      picture={<ItemThumbnail itemId={itemId} />}
-      trailing={
-        <Button
-          label={t(actionKey)}
-          aria-label={t(`${actionKey}Item`, {name})}
-          variant="secondary"
-          isCompact
-          disabled={disabled}
-          onPress={() => applyItem(itemId)}
-        />
-      }
-    />
-  );
-});
-
-const CrownRow = observer(function CrownRow({itemId}) {
-  const wearer = useStore().decorStore.findWearer(itemId);
-  return (
-    <OwnedRow
-      itemId={itemId}
-      subtitle={
-        wearer
-          ? t('decor.crowns.wornBy', {name: getNoteName(wearer)})
-          : t('decor.crowns.unworn')
-      }
-      actionKey={wearer ? 'decor.crowns.change' : 'decor.crowns.putOn'}
-    />
-  );
-});
-
-const PackRow = observer(function PackRow({itemId}) {
-  const {decorStore} = useStore();
-  const stock = decorStore.countStock(itemId);
-  const placedCount = decorStore.countPlaced(itemId);
-  return (
-    <OwnedRow
-      itemId={itemId}
-      subtitle={t('decor.owned.stock', {stock, placedCount})}
-      actionKey="decor.owned.place"
-      disabled={stock === 0}
-    />
-  );
-});
+function describeUse(itemId, decorStore) {
+  if (!CROWN_IDS.includes(itemId)) {
+    return t('decor.owned.stock', {
+      stock: decorStore.countStock(itemId),
+      placedCount: decorStore.countPlaced(itemId),
+    });
+  }
+  const wearer = decorStore.findWearer(itemId);
+  return wearer
+    ? t('decor.crowns.wornBy', {name: getNoteName(wearer)})
+    : t('decor.crowns.unworn');
+}
 
 export const OwnedItemsSection = observer(function OwnedItemsSection() {
-  const {shopStore} = useStore();
+  const {decorStore, shopStore} = useStore();
   const applyItem = useApplyItem();
   return (
     <Section title={t('decor.owned.title')}>
-      {CROWN_IDS.filter(shopStore.isOwned).map(itemId => (
-        <CrownRow key={itemId} itemId={itemId} />
-      ))}
-      {PACK_DECORATION_IDS.filter(shopStore.isOwned).map(itemId => (
-        <PackRow key={itemId} itemId={itemId} />
+      {PAID_ITEM_IDS.filter(shopStore.isOwned).map(itemId => (
+        <Row
+          key={itemId}
+          title={t('decor.owned.name', {
+            name: getItemName(itemId),
+            count: shopStore.countOwned(itemId),
+          })}
+          subtitle={describeUse(itemId, decorStore)}
+          picture={<ItemThumbnail itemId={itemId} />}
+          hasChevron
+          onPress={() => applyItem(itemId)}
+        />
       ))}
       <AppText variant="caption" color="textMuted" style={styles.caption}>
         {t('decor.owned.free')}

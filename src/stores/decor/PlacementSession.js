@@ -36,12 +36,14 @@ export class PlacementSession {
     this.gardenStore = store.gardenStore;
     this.haptics = haptics;
     this.gardenId = gardenId;
-    this.selectedItemId = store.decorStore.initialItemId;
     makeAutoObservable(
       this,
       {decorStore: false, gardenStore: false, haptics: false},
       {autoBind: true, deep: false},
     );
+    if (this.decorStore.initialItemId) {
+      this.toggleItem(this.decorStore.initialItemId);
+    }
   }
 
   get selectedOccupant() {
@@ -97,10 +99,12 @@ export class PlacementSession {
   }
 
   toggleItem(itemId) {
-    if (this.decorStore.countStock(itemId) === 0) {
+    if (itemId === this.selectedItemId) {
+      this.setSelection({});
+    } else if (this.decorStore.countStock(itemId) === 0) {
       this.setError('outOfStock');
     } else {
-      this.setSelection(itemId === this.selectedItemId ? {} : {itemId});
+      this.setSelection({itemId});
     }
   }
 
