@@ -4,6 +4,7 @@ import {formatNoteText} from '../../src/domain/note_text';
 import {
   clearMock,
   renderEditor,
+  selectText,
   setSelectionMock,
 } from '../../test/editor/render_editor';
 import {
@@ -95,6 +96,15 @@ test('past the character limit the field returns to the stored text', async () =
   expect(screen.getByText(/up to 200,000 characters/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Dear diary');
   expect(getNote().body).toBe('Dear diary');
+});
+
+test('a refused paste leaves the caret where it was', async () => {
+  await renderEditor({body: 'Dear diary'});
+  selectText('Note', 4);
+
+  changeText('Note', `Dear${'!'.repeat(MAX_NOTE_CHARACTER_COUNT)} diary`);
+
+  expect(setSelectionMock).toHaveBeenLastCalledWith(4, 4);
 });
 
 test('lines pasted into the title continue in the body', async () => {

@@ -5,20 +5,32 @@ import {MAX_STAPLE_LENGTH} from './staples.js';
 const MAX_INDEX_SIZE = 2000;
 const MAX_SUGGESTION_COUNT = 6;
 
+// Records are immutable, so rebuilding the index normalizes only new ones.
+const entriesByRecord = new WeakMap();
+
+function getIndexEntry(record) {
+  if (!entriesByRecord.has(record)) {
+    entriesByRecord.set(record, {
+      text: record.text.trim(),
+      searchText: normalizeSearchText(record.text),
+    });
+  }
+  return entriesByRecord.get(record);
+}
+
 /** Indexes the first distinct texts of `recordLists`, which come best first. */
 export function buildSuggestionIndex(recordLists) {
-  const texts = new Set();
-  for (const records of recordLists) {
-    for (const {text} of records) {
-      if (texts.size < MAX_INDEX_SIZE && text.length <= MAX_STAPLE_LENGTH) {
-        texts.add(text);
-      }
+  const entriesByText = new Map();
+  for (const record of recordLists.flat()) {
+    const {text} = record;
+    if (text.length <= MAX_STAPLE_LENGTH && !entriesByText.has(text)) {
+      entriesByText.set(text, getIndexEntry(record));
+    }
+    if (entriesByText.size === MAX_INDEX_SIZE) {
+      break;
     }
   }
-  return Array.from(texts, text => ({
-    text: text.trim(),
-    searchText: normalizeSearchText(text),
-  }));
+  return Array.from(entriesByText.values());
 }
 
 /** Returns texts that hold `query`: at their start, at a word's, anywhere. */

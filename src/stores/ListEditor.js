@@ -95,13 +95,13 @@ export class ListEditor {
 
   /** Saves `items` with no growth and no new `updatedAt`. */
   saveWithoutGrowth(items) {
-    if (!this.note) {
+    if (!this.note || compareShallow(items, this.items)) {
       return;
     }
     if (findExceededLimit({...this.note, items})) {
       // editNote refuses the change and tells the user which limit it passed.
       this.saveEdit({items});
-    } else if (!compareShallow(items, this.items)) {
+    } else {
       this.store.noteStore.updateNote(this.noteId, {items});
     }
   }

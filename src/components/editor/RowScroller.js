@@ -23,6 +23,9 @@ export class RowScroller {
     this.rowViewsById.set(itemId, view);
     return () => {
       this.rowViewsById.delete(itemId);
+      if (this.targetId === itemId) {
+        this.targetId = null;
+      }
     };
   }
 

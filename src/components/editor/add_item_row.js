@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {SheetManager} from 'react-native-actions-sheet';
 import {t} from '../../i18n';
-import {SPACING, useTheme} from '../../theme';
+import {createStylesHook, SPACING} from '../../theme';
 import {Button} from '../controls/button';
 import {IconButton} from '../controls/icon_button';
 import {EditorInput} from '../keyboard/editor_input';
@@ -12,7 +12,7 @@ import {useList} from './list_context';
 import {CHECKBOX_SIZE, ROW_LEADING_WIDTH, ROW_MIN_HEIGHT} from './list_row';
 
 export function AddItemRow({autoFocus}) {
-  const {colors} = useTheme();
+  const styles = useStyles();
   const navigation = useNavigation();
   const tracker = useFieldTracker();
   const {listEditor} = useList();
@@ -56,19 +56,23 @@ export function AddItemRow({autoFocus}) {
         label={t('editor.staples.title')}
         variant="plain"
         isCompact
-        style={[styles.staplesButton, {backgroundColor: colors.card}]}
+        style={styles.staplesButton}
         onPress={showStaples}
       />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(colors => ({
   row: {
     minHeight: ROW_MIN_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     paddingRight: SPACING.lg,
+    // The border covers that of the last row, and is the edge rows scroll under.
+    marginTop: -StyleSheet.hairlineWidth,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.border,
   },
   addButton: {
     width: ROW_LEADING_WIDTH,
@@ -77,5 +81,5 @@ const styles = StyleSheet.create({
   },
   field: {flex: 1, marginRight: SPACING.sm},
   input: {maxHeight: 2 * ROW_MIN_HEIGHT, paddingVertical: SPACING.lg},
-  staplesButton: {maxWidth: '45%'},
-});
+  staplesButton: {maxWidth: '45%', backgroundColor: colors.card},
+}));

@@ -44,8 +44,9 @@ function showAddition(addition, {listEditor, rowScroller}, toastStore) {
     getAdditionMessageKey(addition),
     listEditor.getItemText(itemId),
   );
-  rowScroller.setTarget(itemId);
-  if (isNew && (!previousId || rowScroller.isRowMounted(previousId))) {
+  const isNearViewport = !previousId || rowScroller.isRowMounted(previousId);
+  rowScroller.setTarget(isNearViewport ? itemId : null);
+  if (isNew && isNearViewport) {
     AccessibilityInfo.announceForAccessibility(message);
   } else {
     toastStore.showToast({message});
@@ -92,6 +93,8 @@ const RowList = observer(function RowList() {
         ListHeaderComponent={ListHeader}
         initialNumToRender={14}
         windowSize={5}
+        // Without it FlatList re-renders every cell when one row is added.
+        strictMode
         panGesture={panGesture}
         keyboardShouldPersistTaps="always"
         onScrollBeginDrag={() => rowScroller.setTarget(null)}

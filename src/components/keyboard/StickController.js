@@ -54,12 +54,18 @@ export class StickController {
   }
 
   endTouch() {
-    const isFirstTap = !this.touch.hasTilted && !this.touch.isSecondTap;
-    if (isFirstTap || this.touch.hasTilted) {
+    // A gesture that is cancelled before it begins is still finalized.
+    if (!this.touch) {
+      return;
+    }
+    const {hasTilted, isSecondTap} = this.touch;
+    const isFirstTap = !hasTilted && !isSecondTap;
+    if (isFirstTap || hasTilted) {
       this.setSelecting(false);
     }
     this.lastTapTime = isFirstTap ? Date.now() : -Infinity;
     this.cancelStep();
+    this.touch = null;
   }
 
   cancelStep() {

@@ -58,7 +58,8 @@ export function EditorInput({
     selection: initialSelection,
   });
 
-  function showStoredText() {
+  /** Without a `selection`, the caret goes to the end. */
+  function showStoredText(selection) {
     const text = getText();
     if (text === field.text) {
       return;
@@ -72,15 +73,18 @@ export function EditorInput({
       setMount(({key}) => ({
         key: key + 1,
         autoFocus: isFocused,
-        selection: isFocused ? field.selection : undefined,
+        selection: isFocused ? (selection ?? field.selection) : undefined,
       }));
     }
   }
 
   function handleChangeText(text) {
+    const {text: previousText, selection: previousSelection} = field;
     // Some Android keyboards insert a line break instead of submitting.
     const isReturn =
-      onSubmit && text !== field.text && text.replace('\n', '') === field.text;
+      onSubmit &&
+      text !== previousText &&
+      text.replace('\n', '') === previousText;
     field.recordText(text);
     tracker.setMeasuredField(null);
     if (isReturn) {
@@ -91,7 +95,8 @@ export function EditorInput({
     // After Return in a filled field the focus is on its way to another one,
     // and the line break is removed once it has left.
     if (!isReturn || getText() === '') {
-      showStoredText();
+      const isRefused = getText() === previousText;
+      showStoredText(isRefused ? previousSelection : undefined);
     }
   }
 
@@ -106,7 +111,7 @@ export function EditorInput({
     onBlur?.();
   }
 
-  useEffect(() => reaction(getText, showStoredText));
+  useEffect(() => reaction(getText, () => showStoredText()));
 
   useEffect(
     () => tracker.registerField(field, {isMain}),

@@ -1,4 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
+import TrashIcon from 'lucide-react-native/icons/trash-2';
 import {runInAction} from 'mobx';
 import {observer} from 'mobx-react';
 import moment from 'moment';
@@ -9,7 +10,7 @@ import {getNoteName} from '../../components/cells/note_text';
 import {AppText} from '../../components/controls/app_text';
 import {Button} from '../../components/controls/button';
 import {EmptyState} from '../../components/controls/empty_state';
-import {Menu} from '../../components/controls/menu';
+import {IconButton} from '../../components/controls/icon_button';
 import {useRestoreNote} from '../../components/editor/use_restore_note';
 import {EggPicture} from '../../components/garden/egg_picture';
 import {getTrashExpiry, TRASH_RETENTION_DAYS} from '../../domain/notes';
@@ -49,24 +50,30 @@ export const TrashScreen = observer(function TrashScreen() {
 
   function renderNote({item: note}) {
     const text = getNoteName(note);
-    const actions = [
-      {title: t('editor.trash.restore'), onPress: () => restoreNote(note.id)},
-      {
-        title: t('editor.trash.remove'),
-        isDestructive: true,
-        onPress: () =>
-          removeNotes([note], t('editor.trash.removeTitle', {text})),
-      },
-    ];
     return (
       <NoteRow
         note={note}
         subtitle={t('editor.trash.daysLeft', {count: countRemainingDays(note)})}
         trailing={
-          <Menu
-            label={t('editor.list.itemOptions', {text})}
-            actions={actions}
-          />
+          <View style={styles.actions}>
+            <Button
+              label={t('editor.trash.restore')}
+              aria-label={t('editor.trash.restoreNote', {text})}
+              variant="plain"
+              isCompact
+              style={styles.restoreButton}
+              onPress={() => restoreNote(note.id)}
+            />
+            <IconButton
+              icon={TrashIcon}
+              size={20}
+              color="textMuted"
+              label={t('editor.trash.removeNote', {text})}
+              onPress={() =>
+                removeNotes([note], t('editor.trash.removeTitle', {text}))
+              }
+            />
+          </View>
         }
       />
     );
@@ -113,5 +120,7 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     padding: SPACING.lg,
   },
+  actions: {flexDirection: 'row', alignItems: 'center'},
+  restoreButton: {flexShrink: 1, paddingHorizontal: SPACING.sm},
   hint: {flexGrow: 1, flexShrink: 1, flexBasis: 140},
 });
