@@ -97,6 +97,7 @@ const RowList = observer(function RowList() {
         strictMode
         panGesture={panGesture}
         keyboardShouldPersistTaps="always"
+        style={styles.list}
         onScrollBeginDrag={() => rowScroller.setTarget(null)}
         onReorder={({from, to}) => listEditor.moveRow(from, to)}
       />
@@ -138,5 +139,7 @@ export const ListContent = memo(function ListContent({listEditor, autoFocus}) {
 
 const styles = StyleSheet.create({
   viewport: {flexShrink: 1},
+  // Yoga would stretch the viewport to the screen for a child that can grow.
+  list: {flexGrow: 0},
   familyList: {paddingHorizontal: SPACING.xl},
 });

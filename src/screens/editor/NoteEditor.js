@@ -74,7 +74,10 @@ function EditorLayout({noteId, listEditor, isFirstVisit}) {
   return (
     <FieldTrackerContext value={tracker}>
       <View style={styles.filling}>
-        <View aria-hidden={isSelectingRange} style={styles.filling}>
+        <View
+          aria-hidden={isSelectingRange}
+          collapsable={false}
+          style={styles.filling}>
           {listEditor ? (
             <ListContent listEditor={listEditor} autoFocus={isFirstVisit} />
           ) : (
