@@ -32,11 +32,21 @@ export function LinkActions({url}) {
 
   return (
     <View style={styles.actions}>
-      <Button
-        label={t('sharing.link.share')}
-        icon={Share}
-        onPress={() => runRequest(() => links.shareUrl(url))}
-      />
+      {isCodeShown ? (
+        <View
+          accessible
+          role="img"
+          aria-label={t('sharing.link.qrCodeLabel')}
+          style={styles.code}>
+          <QRCode value={url} size={QR_CODE_SIZE} quietZone={QUIET_ZONE_SIZE} />
+        </View>
+      ) : (
+        <Button
+          label={t('sharing.link.share')}
+          icon={Share}
+          onPress={() => runRequest(() => links.shareUrl(url))}
+        />
+      )}
       <RequestError message={error && t('sharing.link.shareFailed')} />
       <View style={styles.row}>
         <Button
@@ -57,15 +67,6 @@ export function LinkActions({url}) {
           onPress={() => setIsCodeShown(!isCodeShown)}
         />
       </View>
-      {isCodeShown && (
-        <View
-          accessible
-          role="img"
-          aria-label={t('sharing.link.qrCodeLabel')}
-          style={styles.code}>
-          <QRCode value={url} size={QR_CODE_SIZE} quietZone={QUIET_ZONE_SIZE} />
-        </View>
-      )}
     </View>
   );
 }
@@ -88,7 +89,6 @@ const styles = StyleSheet.create({
   code: {
     alignSelf: 'center',
     overflow: 'hidden',
-    marginTop: SPACING.sm,
     borderRadius: RADIUS.md,
   },
 });
