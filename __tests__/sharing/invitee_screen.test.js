@@ -95,7 +95,7 @@ test("the invitee's chosen creature carries the answer", async () => {
     ],
   });
 
-  await pressRole(user, 'radio', 'Frog');
+  await pressRole(user, 'radio', 'Puddle Frog');
   await sendVote(user, 'Zoo');
 
   expect(await getAnswers()).toMatchObject([{appearance: {species: 'frog'}}]);
@@ -140,14 +140,14 @@ test.each([
 test("an invitee sees the creator's creatures without their notes", async () => {
   await renderLayout({areNotesReadable: false});
 
-  expect(screen.getByRole('img', {name: 'Fox'})).toBeOnTheScreen();
+  expect(screen.getByRole('img', {name: 'Maple Fox'})).toBeOnTheScreen();
   expect(screen.queryByText('Picnic')).toBeNull();
 });
 
 test('an invitee can read a note that the creator made readable', async () => {
   const {user} = await renderLayout({areNotesReadable: true});
 
-  await pressButton(user, 'Picnic, Fox');
+  await pressButton(user, 'Picnic, Maple Fox');
 
   expect(await screen.findByText('Bring a hat')).toBeOnTheScreen();
 });

@@ -13,7 +13,7 @@ function setForeground(isForeground) {
 }
 
 function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+  return act(async () => jest.advanceTimersByTime(durationMs));
 }
 
 beforeEach(async () => {
@@ -23,7 +23,9 @@ beforeEach(async () => {
   });
   // Returning to the foreground restarts the interval, now on the fake clock.
   await setForeground(false);
-  jest.useFakeTimers();
+  jest.useFakeTimers({
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  });
   await setForeground(true);
   network.requests.length = 0;
 });
@@ -57,7 +59,8 @@ test('polling stops when the user leaves the garden', async () => {
 test('a refresh that hangs keeps the cached garden, then adds the banner', async () => {
   network.server.failure = 'timeout';
 
-  await advanceTime(POLL_INTERVAL_MS + REQUEST_TIMEOUT_MS - 1);
+  await advanceTime(POLL_INTERVAL_MS);
+  await advanceTime(REQUEST_TIMEOUT_MS - 1);
   expect(screen.getByLabelText('Zoo, 1 person')).toBeOnTheScreen();
   expect(screen.queryByText("You're offline")).toBeNull();
   await advanceTime(1);
