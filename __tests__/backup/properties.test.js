@@ -9,7 +9,8 @@ import {
 import {FakeStorage} from '../../test/FakeStorage';
 import {createTestStore} from '../../test/store';
 
-const PARAMETERS = {seed: 20270108, numRuns: 60};
+// Shrinking a failure starts thousands of stores, which outlasts the timeout.
+const PARAMETERS = {seed: 20270108, numRuns: 60, endOnFailure: true};
 
 /** Stops storing after `remainingKeyCount` keys, even in the middle of a batch. */
 class InterruptedStorage extends FakeStorage {

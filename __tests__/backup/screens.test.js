@@ -1,9 +1,10 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {buildFile, buildTakeoutFile} from '../../test/backup/files';
 import {saveBackup} from '../../test/backup/jobs';
 import {pressButton, queryCreatures, renderApp} from '../../test/render_app';
 import {createTestStore} from '../../test/store';
 
+const DAY_MS = 24 * 60 * 60 * 1000;
 const FIND_OPTIONS = {timeout: 60_000};
 
 function findText(text) {
@@ -20,7 +21,7 @@ async function openScreen(rowName, pickedFiles = []) {
 
 async function previewBackup() {
   const {store} = await createTestStore({
-    notes: [{title: 'Kyoto'}, {title: 'Nara'}],
+    notes: [{title: 'Kyoto'}, {title: 'Nara', remindAt: Date.now() + DAY_MS}],
   });
   const context = await openScreen('Restore a backup', [
     await saveBackup(store),
@@ -61,6 +62,18 @@ test('a confirmed restore brings the creatures into the garden', async () => {
   await pressButton(user, 'Go to the garden');
 
   expect(queryCreatures(/^(Kyoto|Nara),/)).toHaveLength(2);
+});
+
+test('a new phone is offered the permission that restored reminders need', async () => {
+  const {services, user} = await previewBackup();
+  services.notifier.permissions.notifications = 'undetermined';
+  await pressButton(user, 'Restore');
+
+  await user.press(await findText('Allow notifications to be reminded'));
+
+  await waitFor(() =>
+    expect(services.notifier.permissions.notifications).toBe('granted'),
+  );
 });
 
 test('leaving the preview restores nothing and closes the file', async () => {

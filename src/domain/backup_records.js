@@ -1,16 +1,17 @@
 import * as v from 'valibot';
-import {getDayDifference, isValidDay} from './dates.js';
+import {isValidDay} from './dates.js';
 import {STAGES} from './growth.js';
 import {CROWN_IDS} from './items.js';
 import {findExceededLimit} from './notes.js';
 import {isPhotoUri} from './photos.js';
 import {PLACEABLE_ITEM_IDS} from './placements.js';
+import {MAX_RADIUS_M, MIN_RADIUS_M} from './places.js';
+import {findRangeError} from './schedule.js';
 import {ALL_SPECIES, PALETTE_COUNT} from './species.js';
 
 // TileIndex cannot tell the tiles of a wider garden apart.
 const MAX_GARDEN_SIDE_TILES = 2 ** 14;
 const MAX_INSTANT = Date.UTC(9999, 11, 31);
-const MAX_RANGE_DAY_COUNT = 366;
 
 function buildRangeSchema(minValue, maxValue) {
   return v.pipe(v.number(), v.minValue(minValue), v.maxValue(maxValue));
@@ -21,12 +22,9 @@ function buildIntegerSchema(minValue, maxValue) {
 }
 
 function hasValidDateRange({dateStart, dateEnd}) {
-  return (
-    dateEnd === null ||
-    (dateStart !== null &&
-      dateEnd >= dateStart &&
-      getDayDifference(dateStart, dateEnd) < MAX_RANGE_DAY_COUNT)
-  );
+  return dateStart === null
+    ? dateEnd === null
+    : findRangeError(dateStart, dateEnd) === null;
 }
 
 export const InstantSchema = buildRangeSchema(0, MAX_INSTANT);
@@ -100,7 +98,7 @@ export const RECORD_SCHEMAS = {
     label: v.string(),
     lat: buildRangeSchema(-90, 90),
     lng: buildRangeSchema(-180, 180),
-    radiusM: buildRangeSchema(100, 500),
+    radiusM: buildRangeSchema(MIN_RADIUS_M, MAX_RADIUS_M),
   }),
   staples: v.object({id: IdSchema, text: v.string(), useCount: CountSchema}),
   metSpecies: v.object({

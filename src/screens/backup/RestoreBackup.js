@@ -12,6 +12,7 @@ import {Notice} from '../../components/backup/notice';
 import {Row} from '../../components/cells/row';
 import {Section} from '../../components/cells/section';
 import {Button} from '../../components/controls/button';
+import {ScheduleWarning} from '../../components/reminders/schedule_warning';
 import {t} from '../../i18n';
 import {useStore} from '../../stores/context';
 import {JobScreen} from './JobScreen';
@@ -48,7 +49,7 @@ function RestorePreview({job, createdAt, counts, sampleNotes}) {
   );
 }
 
-function RestoreResult({counts, lostPlaceCount, sampleNotes}) {
+function RestoreResult({counts, lostPlaceCount, permissionNames, sampleNotes}) {
   return (
     <JobPage footer={<GardenButton />}>
       <Headline
@@ -56,6 +57,7 @@ function RestoreResult({counts, lostPlaceCount, sampleNotes}) {
         message={t('backup.purchasesHint')}
         notes={sampleNotes}
       />
+      <ScheduleWarning requiredNames={permissionNames} />
       {lostPlaceCount > 0 && (
         <Notice
           message={t('backup.restore.lostPlaces', {count: lostPlaceCount})}

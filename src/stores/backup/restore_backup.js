@@ -1,4 +1,9 @@
 import {getEnv} from 'mobx-state-tree';
+import {
+  hasUpcomingReminder,
+  PLACE_PERMISSIONS,
+  TIME_PERMISSIONS,
+} from '../../domain/schedule';
 import {checkBackupSize, readBackup} from '../../storage/read_backup';
 import {summarizeBackup} from './backup_summary';
 import {BackupMerger} from './BackupMerger';
@@ -17,6 +22,18 @@ async function restorePhotos(photos, {photoUris, readPhoto}, context) {
   }
 }
 
+/** Returns what the reminders of `notes` need; a new phone has granted none. */
+function listPermissionNames(notes) {
+  if (notes.some(note => note.placeId !== null)) {
+    // Notifications come first, so that refusing location cannot hide them.
+    return [...TIME_PERMISSIONS, ...PLACE_PERMISSIONS];
+  }
+  const now = Date.now();
+  return notes.some(note => hasUpcomingReminder(note, now))
+    ? TIME_PERMISSIONS
+    : [];
+}
+
 async function restoreFile(rootStore, file, context) {
   context.startStep('reading');
   const backup = await readBackup(file, context.reportProgress);
@@ -29,8 +46,14 @@ async function restoreFile(rootStore, file, context) {
   context.throwIfCancelled();
   const merger = new BackupMerger(rootStore);
   await writeBatches(rootStore, merger.listWrites(backup.collections), context);
-  const {counts, lostPlaceCount} = merger;
-  return {counts, lostPlaceCount, sampleNotes: summary.sampleNotes};
+  const permissionNames = listPermissionNames(rootStore.noteStore.activeNotes);
+  await rootStore.reminderStore.reconcile();
+  return {
+    counts: merger.counts,
+    lostPlaceCount: merger.lostPlaceCount,
+    permissionNames,
+    sampleNotes: summary.sampleNotes,
+  };
 }
 
 /** Has the user pick a backup, and merges it once they confirm its summary. */
