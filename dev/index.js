@@ -10,11 +10,13 @@ import {createBackupServices} from './backup/services';
 import {createDecorServices} from './decor/services';
 import {createDialogs, DialogOverlay} from './dialogs';
 import {MenuView} from './menu_view';
+import {suppressClicksAfterDrags} from './mouse_drags';
 import {DateTimePicker} from './reminders/date_time_picker';
 import {NotificationOverlay} from './reminders/notification_overlay';
 import {createReminderServices} from './reminders/services';
 import {addSampleNotes} from './sample_notes';
 import {createSharingServices} from './sharing/services';
+import './text_input';
 
 const parameters = new URLSearchParams(window.location.search);
 
@@ -56,4 +58,5 @@ async function startPreview() {
   });
 }
 
+suppressClicksAfterDrags();
 startPreview();

@@ -14,7 +14,6 @@ export function getRowTexts(page) {
 
 /** Opens the preview, and the editor on a new 'Text' or 'List' note. */
 export async function openNewNote(page, kindLabel, query) {
-  await page.addInitScript({path: require.resolve('../dev/editor/text_input')});
   await openPreview(page, query);
   await startNote(page, kindLabel);
   await getField(page, 'Title').waitFor();

@@ -19,7 +19,9 @@ describeInTimeZones(() => {
   test('a range has a bar from its first day to its last', () => {
     const marks = buildMarks(buildRange('06-05', '06-07'));
 
-    expect(listDays('2027-06-04', '2027-06-08').map(day => marks.get(day).bars[0])).toEqual([
+    expect(
+      listDays('2027-06-04', '2027-06-08').map(day => marks.get(day).bars[0]),
+    ).toEqual([
       null,
       {isStart: true, isEnd: false},
       MIDDLE,
@@ -36,7 +38,10 @@ describeInTimeZones(() => {
   });
 
   test('a bar keeps its lane after the bar above it ends', () => {
-    const marks = buildMarks(buildRange('06-03', '06-12'), buildRange('06-01', '06-04'));
+    const marks = buildMarks(
+      buildRange('06-03', '06-12'),
+      buildRange('06-01', '06-04'),
+    );
 
     expect(marks.get('2027-06-10').bars).toEqual([null, MIDDLE]);
   });
@@ -51,14 +56,20 @@ describeInTimeZones(() => {
     });
   });
 
-  test.each(['00:00', '23:59'])('a reminder at %s marks its local day', time => {
-    const marks = buildMarks({remindAt: parseInstant(`2027-06-10 ${time}`)});
+  test.each(['00:00', '23:59'])(
+    'a reminder at %s marks its local day',
+    time => {
+      const marks = buildMarks({remindAt: parseInstant(`2027-06-10 ${time}`)});
 
-    expect(marks.get('2027-06-10').dotCount).toBe(1);
-  });
+      expect(marks.get('2027-06-10').dotCount).toBe(1);
+    },
+  );
 
   test('a note dated and timed on one day counts once', () => {
-    const marks = buildMarks({dateStart: '2027-06-10', remindAt: parseInstant('2027-06-10 17:00')});
+    const marks = buildMarks({
+      dateStart: '2027-06-10',
+      remindAt: parseInstant('2027-06-10 17:00'),
+    });
 
     expect(marks.get('2027-06-10').noteCount).toBe(1);
   });
@@ -71,6 +82,10 @@ describeInTimeZones(() => {
       {title: 'Trip', ...buildRange('06-08', '06-10')},
     ].map(buildTestNote);
 
-    expect(listDayNotes(notes, '2027-06-10').map(note => note.title)).toEqual(['Trip', 'Morning', 'Evening']);
+    expect(listDayNotes(notes, '2027-06-10').map(note => note.title)).toEqual([
+      'Trip',
+      'Morning',
+      'Evening',
+    ]);
   });
 });

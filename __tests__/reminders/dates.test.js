@@ -9,10 +9,22 @@ import {
   listDays,
   listMonthWeeks,
 } from '../../src/domain/dates';
-import {findRangeError, listDatePresets, listTimePresets, moveRange} from '../../src/domain/schedule';
+import {
+  findRangeError,
+  listDatePresets,
+  listTimePresets,
+  moveRange,
+} from '../../src/domain/schedule';
 import {setLanguage} from '../../src/i18n';
 import {formatDateTime, formatDayRange, formatTime} from '../../src/i18n/dates';
-import {AUCKLAND, describeInTimeZones, LOS_ANGELES, parseInstant, setClock, TOKYO} from '../../test/reminders/clock';
+import {
+  AUCKLAND,
+  describeInTimeZones,
+  LOS_ANGELES,
+  parseInstant,
+  setClock,
+  TOKYO,
+} from '../../test/reminders/clock';
 
 test.each([
   [TOKYO, '2027-06-10T00:00:00.000Z'],
@@ -65,12 +77,15 @@ describeInTimeZones(() => {
     ['2027-02', 0, 5, '2027-01-31'],
     ['2027-05', 0, 6, '2027-04-25'],
     ['2027-05', 6, 5, '2027-05-01'],
-  ])('%s from weekday %i has %i weeks from %s', (month, weekday, weekCount, startDay) => {
-    const weeks = listMonthWeeks(month, weekday);
+  ])(
+    '%s from weekday %i has %i weeks from %s',
+    (month, weekday, weekCount, startDay) => {
+      const weeks = listMonthWeeks(month, weekday);
 
-    expect(weeks).toHaveLength(weekCount);
-    expect(weeks[0][0]).toBe(startDay);
-  });
+      expect(weeks).toHaveLength(weekCount);
+      expect(weeks[0][0]).toBe(startDay);
+    },
+  );
 
   test.each([
     ['2026-12-31', 'endBeforeStart'],

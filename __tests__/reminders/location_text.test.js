@@ -78,18 +78,27 @@ test.each([
   ['https://maps.app.goo.gl/AbCd123', 'shortLink'],
   ['https://www.google.com/maps?q=%E0%A4%A', 'linkWithoutPosition'],
   ['geo:0.0,0.0?q=Tokyo+Station', 'linkWithoutPosition'],
-  ['https://www.google.com/maps/dir/Osaka/Tokyo/@35.1,137.6,8z', 'linkWithoutPosition'],
-  ['https://www.google.com/maps/search/bakery/@35.1,137.6,12z', 'linkWithoutPosition'],
+  [
+    'https://www.google.com/maps/dir/Osaka/Tokyo/@35.1,137.6,8z',
+    'linkWithoutPosition',
+  ],
+  [
+    'https://www.google.com/maps/search/bakery/@35.1,137.6,12z',
+    'linkWithoutPosition',
+  ],
 ])('%j is refused as %s', (text, error) => {
   expect(parseLocationText(text)).toEqual({error});
 });
 
 test('a very long paste is refused', () => {
-  expect(parseLocationText('1.'.repeat(500_000))).toEqual({error: 'notCoordinates'});
+  expect(parseLocationText('1.'.repeat(500_000))).toEqual({
+    error: 'notCoordinates',
+  });
 });
 
 test('formatted coordinates parse back to their position', () => {
-  const buildDegrees = limit => fc.double({min: -limit, max: limit, noNaN: true});
+  const buildDegrees = limit =>
+    fc.double({min: -limit, max: limit, noNaN: true});
   fc.assert(
     fc.property(buildDegrees(90), buildDegrees(180), (lat, lng) => {
       expectPosition(formatCoordinates({lat, lng}), lat, lng);

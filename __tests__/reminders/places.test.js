@@ -1,5 +1,12 @@
 import {parseInstant, setClock} from '../../test/reminders/clock';
-import {addNotesWithPlaces, assignMarket, createReminderStore, listTitles, MARKET, reopenApp} from '../../test/reminders/store';
+import {
+  addNotesWithPlaces,
+  assignMarket,
+  createReminderStore,
+  listTitles,
+  MARKET,
+  reopenApp,
+} from '../../test/reminders/store';
 import {restartStore, waitForNextTask} from '../../test/store';
 
 const MONDAY = '2027-06-07';
@@ -37,7 +44,9 @@ describe('arriving', () => {
 
     await enterMarket(notifier, '12:01');
 
-    expect(notifier.displayed).toMatchObject([{title: 'Groceries', body: 'You’re near Corner market\nMilk, Eggs'}]);
+    expect(notifier.displayed).toMatchObject([
+      {title: 'Groceries', body: 'You’re near Corner market\nMilk, Eggs'},
+    ]);
   });
 
   test('enter 17:00, exit 17:02, enter 17:03 notifies once', async () => {
@@ -54,15 +63,18 @@ describe('arriving', () => {
     ['17:05', '17:29', 1],
     ['17:05', '17:30', 2],
     ['21:00', '21:02', 1],
-  ])('enter 17:00, exit %s, enter %s notifies %i times', async (exitTime, enterTime, expected) => {
-    const {notifier} = await createMarketStore();
+  ])(
+    'enter 17:00, exit %s, enter %s notifies %i times',
+    async (exitTime, enterTime, expected) => {
+      const {notifier} = await createMarketStore();
 
-    await enterMarket(notifier, '17:00');
-    await exitMarket(notifier, exitTime);
-    await enterMarket(notifier, enterTime);
+      await enterMarket(notifier, '17:00');
+      await exitMarket(notifier, exitTime);
+      await enterMarket(notifier, enterTime);
 
-    expect(notifier.displayed).toHaveLength(expected);
-  });
+      expect(notifier.displayed).toHaveLength(expected);
+    },
+  );
 
   test('visits on Monday and Thursday notify twice', async () => {
     const {notifier} = await createMarketStore();
@@ -103,7 +115,10 @@ describe('arriving', () => {
 
     await enterMarket(notifier, '17:00');
 
-    expect(listTitles(notifier.displayed).sort()).toEqual(['Groceries', 'Memo']);
+    expect(listTitles(notifier.displayed).sort()).toEqual([
+      'Groceries',
+      'Memo',
+    ]);
   });
 
   test('notifies from a process started in the background', async () => {
@@ -126,7 +141,9 @@ describe('a place set while standing there', () => {
     await exitMarket(notifier, '12:10');
     await enterMarket(notifier, '12:20');
 
-    expect(notifier.displayed).toMatchObject([{fireAt: parseInstant(`${MONDAY} 12:20`)}]);
+    expect(notifier.displayed).toMatchObject([
+      {fireAt: parseInstant(`${MONDAY} 12:20`)},
+    ]);
   });
 
   test('stays silent when the app is restarted there days later', async () => {
@@ -140,7 +157,9 @@ describe('a place set while standing there', () => {
   });
 
   test('stays silent when the system’s first report is late', async () => {
-    const {noteId, notifier, placeStore} = await createReminderStore({notes: [GROCERIES]});
+    const {noteId, notifier, placeStore} = await createReminderStore({
+      notes: [GROCERIES],
+    });
     notifier.reportsInitialState = false;
     placeStore.savePlace({...MARKET, isCurrentLocation: true});
     placeStore.assignPlace(noteId, MARKET.id);
@@ -182,7 +201,8 @@ describe('with 20 places in use', () => {
   });
 
   test('a restored note loses a place whose region was taken', async () => {
-    const {noteId, noteStore, placedNoteId, placeStore} = await createFullStore();
+    const {noteId, noteStore, placedNoteId, placeStore} =
+      await createFullStore();
     noteStore.trashNote(placedNoteId);
     placeStore.assignPlace(noteId, MARKET.id);
 
@@ -192,7 +212,10 @@ describe('with 20 places in use', () => {
 
 describe('regions', () => {
   test('a shared region stays until its last note is deleted', async () => {
-    const {noteIds, noteStore, notifier} = await createMarketStore([GROCERIES, GROCERIES]);
+    const {noteIds, noteStore, notifier} = await createMarketStore([
+      GROCERIES,
+      GROCERIES,
+    ]);
     const regionCounts = [];
 
     for (const noteId of noteIds) {
@@ -214,16 +237,24 @@ describe('regions', () => {
   });
 
   test('deleting a place takes it off notes in and out of the trash', async () => {
-    const {noteIds, noteStore, placeStore} = await createMarketStore([GROCERIES, GROCERIES]);
+    const {noteIds, noteStore, placeStore} = await createMarketStore([
+      GROCERIES,
+      GROCERIES,
+    ]);
     noteStore.trashNote(noteIds[0]);
 
     placeStore.removePlace(MARKET.id);
 
-    expect(noteIds.map(noteId => noteStore.getNote(noteId).placeId)).toEqual([null, null]);
+    expect(noteIds.map(noteId => noteStore.getNote(noteId).placeId)).toEqual([
+      null,
+      null,
+    ]);
   });
 
   test('they are registered once the permission is granted', async () => {
-    const {appState, location, notifier, store} = await createReminderStore({notes: [GROCERIES]});
+    const {appState, location, notifier, store} = await createReminderStore({
+      notes: [GROCERIES],
+    });
     location.permission = 'denied';
     await assignMarket(store);
     expect(notifier.regions).toHaveLength(0);
@@ -235,7 +266,9 @@ describe('regions', () => {
   });
 
   test('a failed registration is retried', async () => {
-    const {notifier, reminderStore, store} = await createReminderStore({notes: [GROCERIES]});
+    const {notifier, reminderStore, store} = await createReminderStore({
+      notes: [GROCERIES],
+    });
     notifier.error = new Error('Geofencing is unavailable');
     await assignMarket(store);
     expect(reminderStore.hasReconcileError).toBe(true);

@@ -1,6 +1,5 @@
 import {getDeviceLocale} from '../../src/platform/locale';
 import {FakeBilling} from './FakeBilling';
-import {suppressClicksAfterDrags} from './mouse_drags';
 import {createBrowserPhotos} from './photos';
 
 // The app's own storage is IndexedDB, so deleting that acts as a reinstall.
@@ -17,7 +16,6 @@ const BILLING_SWITCHES = {
 };
 
 export function createDecorServices(parameters) {
-  suppressClicksAfterDrags();
   const billing = new FakeBilling({
     receipts: JSON.parse(localStorage.getItem(RECEIPTS_KEY) ?? '{}'),
     onChangeReceipts: receipts =>

@@ -4,8 +4,6 @@ import {createCrownActions} from './decor/crown_actions';
 import {createGardenActions} from './decor/garden_actions';
 import {createPhotoActions} from './decor/photo_actions';
 
-export const DECOR_COLLECTIONS = {};
-
 /**
  * What stands on a tile and can be moved.
  *

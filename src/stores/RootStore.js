@@ -9,7 +9,7 @@ import {loadRecords} from '../storage/load_records';
 import {buildRecordKey} from '../storage/record_keys';
 import {WriteQueue} from '../storage/WriteQueue';
 import {BackupStore} from './BackupStore';
-import {DECOR_COLLECTIONS, DecorStore} from './DecorStore';
+import {DecorStore} from './DecorStore';
 import {FIELD_GUIDE_COLLECTIONS, FieldGuideStore} from './FieldGuideStore';
 import {GARDEN_COLLECTIONS, GardenStore} from './GardenStore';
 import {NOTE_COLLECTIONS, NoteStore} from './NoteStore';
@@ -33,7 +33,6 @@ const COLLECTIONS_BY_STORE = {
   placeStore: PLACE_COLLECTIONS,
   reminderStore: REMINDER_COLLECTIONS,
   sharingStore: SHARING_COLLECTIONS,
-  decorStore: DECOR_COLLECTIONS,
   shopStore: SHOP_COLLECTIONS,
 };
 
@@ -47,7 +46,7 @@ const RootStore = types
     placeStore: PlaceStore,
     reminderStore: ReminderStore,
     sharingStore: SharingStore,
-    decorStore: DecorStore,
+    decorStore: types.optional(DecorStore, {}),
     shopStore: ShopStore,
     backupStore: types.optional(BackupStore, {}),
     searchStore: types.optional(SearchStore, {}),

@@ -1,4 +1,3 @@
-import './setup';
 import {fireEvent, screen} from '@testing-library/react-native';
 import {TextInput} from 'react-native';
 import {changeText, queryCreatures, renderApp} from '../render_app';

@@ -1,6 +1,12 @@
 import {createTestStore, waitForNextTask} from '../store';
 
-export const MARKET = {id: 'market', label: 'Corner market', lat: 35.6, lng: 139.7, radiusM: 150};
+export const MARKET = {
+  id: 'market',
+  label: 'Corner market',
+  lat: 35.6,
+  lng: 139.7,
+  radiusM: 150,
+};
 
 /** createTestStore, with its first reconcile finished and its parts named. */
 export async function createReminderStore(options) {
@@ -8,13 +14,22 @@ export async function createReminderStore(options) {
   await waitForNextTask();
   const {store, services, noteIds} = context;
   const {noteStore, placeStore, reminderStore} = store;
-  return {...context, ...services, noteStore, placeStore, reminderStore, noteId: noteIds[0]};
+  return {
+    ...context,
+    ...services,
+    noteStore,
+    placeStore,
+    reminderStore,
+    noteId: noteIds[0],
+  };
 }
 
 /** Gives every note of `store` the place MARKET. */
 export function assignMarket({noteStore, placeStore}) {
   placeStore.putPlace(MARKET);
-  noteStore.activeNotes.forEach(note => placeStore.assignPlace(note.id, MARKET.id));
+  noteStore.activeNotes.forEach(note =>
+    placeStore.assignPlace(note.id, MARKET.id),
+  );
   return waitForNextTask();
 }
 
@@ -23,7 +38,11 @@ export function addNotesWithPlaces({noteStore, placeStore}, count) {
   return Array.from({length: count}, (_, index) => {
     const placeId = `place-${index}`;
     placeStore.putPlace({...MARKET, id: placeId, label: `Place ${index}`});
-    return noteStore.createNote({kind: 'text', title: `Note ${index}`, placeId});
+    return noteStore.createNote({
+      kind: 'text',
+      title: `Note ${index}`,
+      placeId,
+    });
   });
 }
 

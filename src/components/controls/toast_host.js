@@ -12,8 +12,8 @@ const BASE_DURATION_MS = 1500;
 const DURATION_PER_CHARACTER_MS = 80;
 const ACTION_DURATION_MS = 7000;
 
-// Clears a screen's bottom bar and the buttons that float above it.
-const BOTTOM_OFFSET = 144;
+// Clears a screen's bottom bar and the controls above it.
+const BOTTOM_OFFSET = 196;
 
 function getDuration({message, onAction}) {
   return onAction

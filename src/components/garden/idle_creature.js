@@ -1,8 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useDerivedValue,
-} from 'react-native-reanimated';
+import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {hashString} from '../../domain/hash';
 import {isWingedSpecies} from '../../domain/species';
 import {
@@ -50,17 +47,16 @@ export function IdleCreature({appearance, size, seed}) {
     };
   });
   // A clock that has never run leaves every creature's eyes open.
-  const eyelidOpacity = useDerivedValue(() =>
-    clock.get() > 0 && isBlinking(clock.get() + phaseSeconds) ? 1 : 0,
-  );
+  const eyelidStyle = useAnimatedStyle(() => ({
+    opacity: clock.get() > 0 && isBlinking(clock.get() + phaseSeconds) ? 1 : 0,
+  }));
 
   return (
     <View style={styles.creature}>
       <GroundShadow size={size} />
       <Animated.View style={[styles.body, bodyStyle]}>
         <CreatureSprite appearance={appearance} size={size} hasShadow={false} />
-        <Animated.View
-          style={[StyleSheet.absoluteFill, {opacity: eyelidOpacity}]}>
+        <Animated.View style={[StyleSheet.absoluteFill, eyelidStyle]}>
           <EyelidOverlay appearance={appearance} size={size} />
         </Animated.View>
       </Animated.View>
