@@ -1,5 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 import {
+  changeText,
   openTab,
   pressButton,
   pressDialogButton,
@@ -146,4 +147,16 @@ test('the tab lists a garden with its answer count and countdown', async () => {
   await openTab(user, 'Shared');
 
   expect(screen.getByText('3 answers · 7 days left')).toBeOnTheScreen();
+});
+
+test("the creator's own answer joins the results", async () => {
+  const {user} = await renderCreator(network, {drafts: VOTES});
+  await pressRole(user, 'tab', 'My answer');
+  changeText('Your name', 'Dana');
+  await pressRole(user, 'radio', 'Zoo');
+
+  await pressButton(user, 'Send answer');
+  await pressRole(user, 'tab', 'Results');
+
+  expect(screen.getByLabelText('Zoo, 3 people')).toBeOnTheScreen();
 });

@@ -1,7 +1,12 @@
 import {act, screen} from '@testing-library/react-native';
 import {buildCard} from '../../src/domain/shared_content';
 import {buildTestNote} from '../../test/builders';
-import {openCreature, pressButton, selectMenuItem} from '../../test/render_app';
+import {
+  openCreature,
+  pressButton,
+  pressDialogButton,
+  selectMenuItem,
+} from '../../test/render_app';
 import {createNetwork} from '../../test/sharing/network';
 import {pressRole, renderLink, renderPhone} from '../../test/sharing/screens';
 
@@ -102,6 +107,7 @@ describe('the family list', () => {
     await pressButton(user, 'Check for requests');
 
     expect(screen.getByRole('checkbox', {name: /Milk/})).not.toBeChecked();
+    expect(screen.getByText('1 new request added')).toBeOnTheScreen();
   });
 
   test('requests arrive with their names when the list is opened', async () => {
@@ -114,6 +120,18 @@ describe('the family list', () => {
       await screen.findByRole('checkbox', {name: /Milk/}),
     ).toBeOnTheScreen();
     expect(screen.getByText(/Ben/)).toBeOnTheScreen();
+  });
+
+  test('"Stop asking" removes the bar and keeps the items', async () => {
+    const {user} = await renderLinkedList();
+    await openCreature(user, 'Groceries');
+    await pressButton(user, /^Family list/);
+
+    await pressButton(user, 'Stop asking');
+    await pressDialogButton(user, 'Stop');
+
+    expect(screen.queryByText('Family list')).toBeNull();
+    expect(screen.getByRole('checkbox', {name: 'Rice'})).toBeOnTheScreen();
   });
 
   test('a linked list stays editable offline', async () => {

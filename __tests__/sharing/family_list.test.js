@@ -10,10 +10,10 @@ let relative;
 let noteId;
 let gardenId;
 
-async function linkList(items = ['Rice']) {
+async function linkList(items = ['Rice'], title = 'Groceries') {
   network = await createNetwork();
   const phone = await network.startPhone({
-    notes: [{title: 'Groceries', items}],
+    notes: [{title, items}],
   });
   owner = phone.store;
   [noteId] = phone.noteIds;
@@ -46,6 +46,23 @@ test("the family sees the list's title and none of its items", async () => {
     question: 'What should go on “Groceries”?',
   });
 });
+
+test.each([
+  [
+    '$& {{title}} $t(common.ok)',
+    'What should go on “$& {{title}} $t(common.ok)”?',
+  ],
+  ['👨‍👩‍👧‍👦'.repeat(60), 'What should go on the list?'],
+])(
+  'unusual title %# makes a question that the family can open',
+  async (title, expectedQuestion) => {
+    await linkList([], title);
+
+    expect(relative.sharingStore.getGarden(gardenId).survey.question).toBe(
+      expectedQuestion,
+    );
+  },
+);
 
 test('a request arrives marked with who asked', async () => {
   await linkList();

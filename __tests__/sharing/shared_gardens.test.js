@@ -146,3 +146,14 @@ test('a garden is not created when its key cannot be stored', async () => {
 
   expect(phone.sharingStore.sortedGardens).toEqual([]);
 });
+
+test('enlarging after a lost reply adopts the capacity on the server', async () => {
+  const {sharingStore} = creator;
+  network.server.failure = 'lost_reply';
+  await expect(sharingStore.enlargeGarden(gardenId, 'large')).rejects.toThrow();
+  network.server.failure = null;
+
+  await sharingStore.enlargeGarden(gardenId, 'medium');
+
+  expect(sharingStore.getGarden(gardenId).capacity).toBe('large');
+});

@@ -29,7 +29,8 @@ function checkLinkKey(id, key) {
   }
 }
 
-// A deletion whose reply was lost fails in this way when it is repeated.
+// `codes` are those that a write gets when an earlier one, whose reply was lost,
+// has already done its work.
 async function ignoreErrorCodes(promise, codes) {
   try {
     await promise;
@@ -118,9 +119,11 @@ export class EncryptedApi {
 
   async enlargeGarden(gardenId, capacity) {
     const signMessage = await this.getSigner(gardenId);
-    return getGardenStatus(
-      await this.api.enlargeGarden(gardenId, {capacity}, signMessage),
+    await ignoreErrorCodes(
+      this.api.enlargeGarden(gardenId, {capacity}, signMessage),
+      ['invalid_request'],
     );
+    return this.fetchGardenStatus(gardenId);
   }
 
   async deleteGarden(gardenId) {

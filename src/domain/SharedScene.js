@@ -52,6 +52,12 @@ export class SharedScene {
     return this.occupants.get(getTileKey(tile)) ?? {};
   }
 
+  isTileFree(tile) {
+    return (
+      containsTile(this.size, tile) && !this.occupants.has(getTileKey(tile))
+    );
+  }
+
   /** Returns the id of the landmark whose top left tile is given, or null. */
   findLandmarkId({tileX, tileY}) {
     const site = findLandmarkSite(tileX, tileY);
@@ -59,11 +65,7 @@ export class SharedScene {
       site?.tileX === tileX &&
       site.tileY === tileY &&
       hasScenery(site.id, this.creatureCount) &&
-      listLandmarkTiles(site).every(
-        tile =>
-          containsTile(this.size, tile) &&
-          !this.occupants.has(getTileKey(tile)),
-      );
+      listLandmarkTiles(site).every(tile => this.isTileFree(tile));
     return isShown ? site.id : null;
   }
 }

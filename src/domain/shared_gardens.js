@@ -16,7 +16,7 @@ export const CAPACITY_TIERS = Object.keys(CAPACITIES);
 export const MAX_LIFETIME_DAYS = 45;
 const MAX_LIFETIME_MS = MAX_LIFETIME_DAYS * 24 * 60 * 60 * 1000;
 
-export const MAX_WINDOW_DAY_COUNT = 92;
+const MAX_WINDOW_DAY_COUNT = 92;
 const MAX_QUESTION_LENGTH = 300;
 const MAX_OPTION_LENGTH = 100;
 const MIN_OPTION_COUNT = 2;
@@ -139,9 +139,13 @@ export function listLargerTiers(capacity) {
   return CAPACITY_TIERS.slice(CAPACITY_TIERS.indexOf(capacity) + 1);
 }
 
+export function isValidSurvey(survey) {
+  return v.is(SURVEY_SCHEMA, survey);
+}
+
 export function isSharedGardenRecord(record) {
   return (
-    v.is(SURVEY_SCHEMA, record.survey) &&
+    isValidSurvey(record.survey) &&
     CAPACITY_TIERS.includes(record.capacity) &&
     typeof record.expiresAt === 'number'
   );

@@ -1,3 +1,5 @@
+import {getItemKey} from './item_text.js';
+
 /** Returns `{label, names}` for each option, in the survey's order. */
 export function tallyVotes(options, answers) {
   const tallies = options.map(label => ({label, names: []}));
@@ -5,10 +7,6 @@ export function tallyVotes(options, answers) {
     tallies[optionIndex].names.push(name),
   );
   return tallies;
-}
-
-function getItemKey(text) {
-  return text.normalize('NFKC').toLowerCase();
 }
 
 /**

@@ -2,10 +2,12 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Users from 'lucide-react-native/icons/users';
 import X from 'lucide-react-native/icons/x';
 import {observer} from 'mobx-react';
+import {useState} from 'react';
 import {View} from 'react-native';
 import {t} from '../../i18n';
 import {useStore} from '../../stores/context';
 import {createStylesHook, RADIUS, SPACING} from '../../theme';
+import {useAnnouncement} from '../../utils/use_announcement';
 import {Row} from '../cells/row';
 import {IconButton} from '../controls/icon_button';
 import {getErrorTitle} from './error_text';
@@ -34,13 +36,21 @@ const LinkedBar = observer(function LinkedBar({noteId, garden}) {
   const {isBusy, runRequest} = useRequest();
   useGardenSync(garden.id);
 
+  // Arrivals go to the end of the list, which may be out of view.
+  const importedCount =
+    sharingStore.familyLists.get(noteId).importedItemIds.length;
+  const [initialCount] = useState(importedCount);
+  const count = importedCount - initialCount;
+  const arrivalText = count > 0 ? t('sharing.family.arrived', {count}) : null;
+  useAnnouncement(arrivalText);
+
   const isFinished =
     garden.isGone && sharingStore.listPendingRequests(noteId).length === 0;
   return (
     <View style={styles.bar}>
       <Row
         icon={Users}
-        title={t('sharing.types.family')}
+        title={arrivalText ?? t('sharing.types.family')}
         subtitle={describeStatus(noteId, garden, sharingStore)}
         onPress={() => showFamilyListSheet(noteId)}
         trailing={
@@ -71,7 +81,9 @@ const LinkedBar = observer(function LinkedBar({noteId, garden}) {
 /** Fetches the family's requests for a linked list, and shows the link's state. */
 export const FamilyListBar = observer(function FamilyListBar({noteId}) {
   const garden = useStore().sharingStore.getFamilyGarden(noteId);
-  return garden ? <LinkedBar noteId={noteId} garden={garden} /> : null;
+  return garden ? (
+    <LinkedBar key={garden.id} noteId={noteId} garden={garden} />
+  ) : null;
 });
 
 const useStyles = createStylesHook(colors => ({

@@ -19,10 +19,6 @@ function addLabel(label, value) {
   return `${label}${t('sharing.colon')}${value}`;
 }
 
-export function getTypeName({type, isFamilyList}) {
-  return t(`sharing.types.${isFamilyList ? 'family' : type}`);
-}
-
 export function describeAppearance({species, stage}) {
   return t(stage === 'egg' ? 'art.stages.egg' : `art.species.${species}`);
 }

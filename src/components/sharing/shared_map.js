@@ -31,14 +31,20 @@ function NamedCreature({name, appearance, ...props}) {
   );
 }
 
-function ResidentCreature({creature}) {
+function ResidentCreature({scene, creature}) {
   const {note, dateStart, dateEnd, tileX, tileY} = creature;
+  const signStyle = scene.isTileFree({tileX: tileX + 1, tileY})
+    ? styles.signBeside
+    : styles.signBehind;
   const showNote = () =>
     SheetManager.show('sharedNote', {payload: {note, appearance: creature}});
   return (
     <>
       {dateStart && (
-        <Sign text={formatDayRange(dateStart, dateEnd)} style={styles.sign} />
+        <Sign
+          text={formatDayRange(dateStart, dateEnd)}
+          style={[styles.sign, signStyle]}
+        />
       )}
       <NamedCreature
         appearance={creature}
@@ -83,7 +89,7 @@ function SceneTile({gardenId, scene, tile}) {
   if (creature || guest || placement) {
     return (
       <TileSlot {...tile}>
-        {creature && <ResidentCreature creature={creature} />}
+        {creature && <ResidentCreature scene={scene} creature={creature} />}
         {guest && <GuestCreature gardenId={gardenId} response={guest} />}
         {placement && <Decoration scene={scene} placement={placement} />}
       </TileSlot>
@@ -139,10 +145,7 @@ export const SharedMap = observer(function SharedMap({garden}) {
 
 const styles = StyleSheet.create({
   landmark: {width: LANDMARK_SIZE, height: LANDMARK_SIZE},
-  sign: {
-    position: 'absolute',
-    left: -5,
-    bottom: TILE_SIZE - 20,
-    width: TILE_SIZE + 10,
-  },
+  sign: {position: 'absolute', width: TILE_SIZE + 10},
+  signBeside: {left: TILE_SIZE - 10, bottom: 18},
+  signBehind: {left: -5, bottom: TILE_SIZE - 20},
 });

@@ -11,11 +11,19 @@ import {useGardenActions} from './use_garden_actions';
 /** Says that `garden` is closed, unreachable or full, with the way forward. */
 export const StatusBanner = observer(function StatusBanner({garden}) {
   const {sharingStore} = useStore();
-  const [enlargeAction] = useGardenActions(garden).enlargeActions;
+  const {enlargeActions, deleteAction} = useGardenActions(garden);
+  const [enlargeAction] = enlargeActions;
   const error = sharingStore.syncErrors.get(garden.id);
 
   if (sharingStore.isClosed(garden)) {
-    return <Banner icon={DoorClosed} message={getErrorTitle('gone')} />;
+    return (
+      <Banner
+        icon={DoorClosed}
+        message={getErrorTitle('gone')}
+        actionLabel={t('sharing.confirm.remove.action')}
+        onAction={deleteAction.onPress}
+      />
+    );
   }
   if (error) {
     const isOffline = error.code === 'offline';

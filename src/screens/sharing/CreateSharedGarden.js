@@ -1,6 +1,6 @@
 import {usePreventRemove} from '@react-navigation/native';
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/controls/app_text';
 import {Button} from '../../components/controls/button';
 import {DateField} from '../../components/controls/date_field';
@@ -106,13 +106,18 @@ export function CreateSharedGardenScreen({navigation, route}) {
         value={capacity}
         onChange={value => editForm({capacity: value})}
       />
-      <DateField
-        label={t('sharing.create.deletionDay')}
-        value={deletionDay}
-        minimumDay={getToday()}
-        maximumDay={getLastDeletionDay(getToday())}
-        onChange={day => editForm({deletionDay: day})}
-      />
+      <View style={styles.field}>
+        <DateField
+          label={t('sharing.create.deletionDay')}
+          value={deletionDay}
+          minimumDay={getToday()}
+          maximumDay={getLastDeletionDay(getToday())}
+          onChange={day => editForm({deletionDay: day})}
+        />
+        <AppText variant="caption" color="textMuted">
+          {t('sharing.create.deletionHint')}
+        </AppText>
+      </View>
       <SourceGardenFields
         sourceGardenId={sourceGardenId}
         areNotesReadable={areNotesReadable}
@@ -138,4 +143,7 @@ export function CreateSharedGardenScreen({navigation, route}) {
   );
 }
 
-const styles = StyleSheet.create({privacy: {textAlign: 'center'}});
+const styles = StyleSheet.create({
+  field: {gap: 6},
+  privacy: {textAlign: 'center'},
+});

@@ -1,8 +1,8 @@
+import {useFocusEffect} from '@react-navigation/native';
 import {observer} from 'mobx-react';
-import {useEffect, useLayoutEffect, useState} from 'react';
+import {useCallback, useLayoutEffect, useState} from 'react';
 import {AnswerView} from '../../components/sharing/answer/answer_view';
 import {GardenHeaderActions} from '../../components/sharing/garden_header_actions';
-import {getTypeName} from '../../components/sharing/garden_text';
 import {ResultsView} from '../../components/sharing/results/results_view';
 import {SharedMap} from '../../components/sharing/shared_map';
 import {StatusBanner} from '../../components/sharing/status_banner';
@@ -33,7 +33,6 @@ const GardenViews = observer(function GardenViews({navigation, garden}) {
 
   useLayoutEffect(() => {
     navigation.setOptions({
-      title: getTypeName(garden.survey),
       headerRight: () => <GardenHeaderActions garden={garden} />,
     });
   }, [garden, navigation]);
@@ -60,11 +59,13 @@ export const SharedGardenScreen = observer(function SharedGardenScreen({
   const garden = useStore().sharingStore.getGarden(route.params.gardenId);
   const isRemoved = garden === undefined;
 
-  useEffect(() => {
-    if (isRemoved) {
-      navigation.goBack();
-    }
-  }, [isRemoved, navigation]);
+  useFocusEffect(
+    useCallback(() => {
+      if (isRemoved) {
+        navigation.goBack();
+      }
+    }, [isRemoved, navigation]),
+  );
 
   return isRemoved ? null : (
     <GardenViews navigation={navigation} garden={garden} />

@@ -10,7 +10,7 @@ import {
   isActiveNote,
   isBlankNote,
 } from '../../domain/notes';
-import {getLastDeletionDay} from '../../domain/shared_gardens';
+import {getLastDeletionDay, isValidSurvey} from '../../domain/shared_gardens';
 import {t} from '../../i18n';
 import {RecordMap} from '../models/RecordMap';
 
@@ -24,13 +24,15 @@ export const FAMILY_LIST_COLLECTIONS = {
 // Of the list, only its title is shown to the family.
 function buildFamilySurvey({title}) {
   const label = getNoteLabel({title, body: '', items: []});
-  return {
+  const survey = {
     type: 'list',
     isFamilyList: true,
-    question: label
-      ? t('sharing.family.question', {title: label})
-      : t('sharing.family.untitledQuestion'),
+    question: t('sharing.family.question', {title: label}),
   };
+  // A label of compound emoji can exceed the length of a question.
+  return label !== '' && isValidSurvey(survey)
+    ? survey
+    : {...survey, question: t('sharing.family.untitledQuestion')};
 }
 
 /** Links between list notes and the gardens that collect their requests. */

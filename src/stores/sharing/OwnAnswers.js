@@ -149,8 +149,9 @@ export const OwnAnswers = types
               name: answer.name,
               appearance: answer.appearance,
             });
-            // A creator's own answer shows in the results at once.
-            self.pollGarden(garden.id);
+            if (garden.role === 'creator') {
+              self.refreshGarden(garden.id);
+            }
           }
         } catch (error) {
           // A full garden refuses only a response id that it does not hold.

@@ -217,22 +217,10 @@ export const SharedGardens = types
         }
       }),
 
-      /** An invitee's refresh downloads the layout, so it needs a reason. */
-      pollGarden(gardenId) {
-        const garden = self.getGarden(gardenId);
-        if (
-          garden?.role === 'creator' ||
-          self.syncErrors.has(gardenId) ||
-          (garden && !self.canAnswer(garden))
-        ) {
-          self.refreshGarden(gardenId);
-        }
-      },
-
       enlargeGarden: flow(function* (gardenId, capacity) {
         const request = self.encryptedApi.enlargeGarden(gardenId, capacity);
         if (yield self.awaitWrite(gardenId, request)) {
-          self.updateGarden(gardenId, {capacity, isFull: false});
+          self.updateGarden(gardenId, yield request);
         }
       }),
 

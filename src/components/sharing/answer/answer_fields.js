@@ -1,4 +1,6 @@
+import {StyleSheet} from 'react-native';
 import {t} from '../../../i18n';
+import {DISABLED_OPACITY} from '../../../theme';
 import {TextField} from '../../controls/text_field';
 import {describeFieldError} from '../error_text';
 import {AvailabilityCalendar} from './availability_calendar';
@@ -20,6 +22,7 @@ export function DraftField({form, name, errorName = name, ...props}) {
       initialText={form.draft[name]}
       error={describeFieldError(form.errors[errorName])}
       readOnly={form.disabled}
+      style={form.disabled && styles.disabled}
       onChangeText={text => form.onEdit({[name]: text})}
       {...props}
     />
@@ -71,3 +74,5 @@ export const ANSWER_FIELDS_BY_TYPE = {
   vote: VoteFields,
   datepick: DateFields,
 };
+
+const styles = StyleSheet.create({disabled: {opacity: DISABLED_OPACITY}});

@@ -2,8 +2,9 @@ import {observer} from 'mobx-react';
 import {useCallback, useState} from 'react';
 import {t} from '../../../i18n';
 import {useServices, useStore} from '../../../stores/context';
+import {AppText} from '../../controls/app_text';
 import {Button} from '../../controls/button';
-import {describeError} from '../error_text';
+import {describeError, getErrorHint} from '../error_text';
 import {RequestError} from '../request_error';
 import {useRequest} from '../use_request';
 import {ANSWER_FIELDS_BY_TYPE, DraftField} from './answer_fields';
@@ -49,6 +50,9 @@ export const AnswerForm = observer(function AnswerForm({garden}) {
 
   return (
     <>
+      {garden.role === 'invitee' && !sharingStore.hasRoomToAnswer(garden) && (
+        <AppText>{getErrorHint('garden_full')}</AppText>
+      )}
       <CreaturePicker
         appearance={form.draft.appearance}
         disabled={form.disabled}

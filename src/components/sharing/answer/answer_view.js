@@ -8,6 +8,7 @@ import {Banner} from '../../controls/banner';
 import {Button} from '../../controls/button';
 import {ScrollScreen} from '../../controls/scroll_screen';
 import {CreatureCard} from '../creature_card';
+import {getErrorHint} from '../error_text';
 import {GardenHeading} from '../garden_heading';
 import {describeAnswer} from '../garden_text';
 import {AnswerForm} from './answer_form';
@@ -41,18 +42,20 @@ const SentAnswer = observer(function SentAnswer({garden, answer}) {
 /** The question, and the user's own answer or the form for it. */
 export const AnswerView = observer(function AnswerView({garden}) {
   const styles = useStyles();
-  const {draft, sentAnswer} = useStore().sharingStore.getOwnAnswer(garden.id);
+  const {sharingStore} = useStore();
+  const {draft, sentAnswer} = sharingStore.getOwnAnswer(garden.id);
   const isSent = sentAnswer !== null && draft === null;
+  const hasForm = !isSent && (draft !== null || !sharingStore.isClosed(garden));
   return (
     // The key scrolls back to the top when the form gives way to its result.
     <ScrollScreen key={isSent}>
       <GardenHeading garden={garden} />
-      {isSent ? (
-        <SentAnswer garden={garden} answer={sentAnswer} />
-      ) : (
-        <AnswerForm garden={garden} />
+      {isSent && <SentAnswer garden={garden} answer={sentAnswer} />}
+      {hasForm && <AnswerForm garden={garden} />}
+      {!isSent && !hasForm && (
+        <AppText color="textMuted">{getErrorHint('gone')}</AppText>
       )}
-      {garden.role === 'invitee' && (
+      {garden.role === 'invitee' && (isSent || hasForm) && (
         <AppText variant="caption" color="textMuted" style={styles.privacy}>
           {t('sharing.answer.privacy')}
         </AppText>
