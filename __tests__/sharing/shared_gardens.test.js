@@ -1,4 +1,3 @@
-import {parseShareLink} from '../../src/domain/share_link';
 import {createNetwork, fetchAnswers} from '../../test/sharing/network';
 import {restartStore} from '../../test/store';
 
