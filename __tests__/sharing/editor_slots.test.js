@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, cleanup, screen} from '@testing-library/react-native';
 import {buildCard} from '../../src/domain/shared_content';
 import {buildTestNote} from '../../test/builders';
 import {
@@ -83,6 +83,9 @@ describe('share cards', () => {
 });
 
 describe('the family list', () => {
+  // The automatic cleanup waits one task, in which FlatList's timer can fire.
+  afterEach(cleanup);
+
   async function renderLinkedList() {
     const context = await renderPhone(network, {notes: [LIST]});
     const {sharingStore} = context.store;
