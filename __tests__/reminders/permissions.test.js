@@ -177,7 +177,7 @@ describe('notifications', () => {
       services: createServices({notifications: 'undetermined'}),
     });
 
-    await pressAndSettle(user, 'Allow notifications to be reminded');
+    await pressAndSettle(user, 'Tap to allow notifications');
 
     expect(notifier.permissions.notifications).toBe('granted');
   });

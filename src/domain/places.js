@@ -76,17 +76,17 @@ export function buildPresence(place, isInside, now) {
   };
 }
 
-function hasBeenAway({isInside, updatedAt, exitedAt}, registeredAt, now) {
-  if (isInside === null) {
-    return now - updatedAt > INITIAL_REPORT_WINDOW_MS;
+function isExpired({updatedAt}, now) {
+  return now - updatedAt > PRESENCE_EXPIRY_MS;
+}
+
+function hasBeenAway(presence, isInitialReport, now) {
+  if (presence.isInside === null) {
+    return now - presence.updatedAt > INITIAL_REPORT_WINDOW_MS;
   }
-  if (isInside) {
-    return (
-      now - updatedAt > PRESENCE_EXPIRY_MS &&
-      now - registeredAt > INITIAL_REPORT_WINDOW_MS
-    );
-  }
-  return now - exitedAt >= MIN_ABSENCE_MS;
+  return presence.isInside
+    ? isExpired(presence, now) && !isInitialReport
+    : now - presence.exitedAt >= MIN_ABSENCE_MS;
 }
 
 /**
@@ -95,11 +95,13 @@ function hasBeenAway({isInside, updatedAt, exitedAt}, registeredAt, now) {
  * @returns {{presence: Presence, isArrival: boolean}}
  */
 export function applyRegionEvent(presence, {isInside, registeredAt, now}) {
+  const isInitialReport = now - registeredAt <= INITIAL_REPORT_WINDOW_MS;
   const isArrival =
     isInside &&
-    hasBeenAway(presence, registeredAt, now) &&
+    hasBeenAway(presence, isInitialReport, now) &&
     now - presence.arrivedAt >= ARRIVAL_COOLDOWN_MS;
-  const isExit = presence.isInside && !isInside;
+  const isEarlierExit = isInitialReport && isExpired(presence, now);
+  const isExit = presence.isInside && !isInside && !isEarlierExit;
   return {
     isArrival,
     presence: {

@@ -3,6 +3,7 @@ import {
   getDayDifference,
   getFirstDay,
   getLocalDay,
+  getLocalInstant,
   getMonth,
   getToday,
 } from '../domain/dates';
@@ -11,7 +12,9 @@ import {t} from './index';
 const RELATIVE_DAY_NAMES = {'-1': 'yesterday', 0: 'today', 1: 'tomorrow'};
 
 function applyFormat(day, formatName) {
-  return moment(day, 'YYYY-MM-DD').format(t(`reminders.formats.${formatName}`));
+  return moment(getLocalInstant(day)).format(
+    t(`reminders.formats.${formatName}`),
+  );
 }
 
 function isSameYear(firstDay, secondDay) {

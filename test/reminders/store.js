@@ -57,3 +57,11 @@ export async function reopenApp(appState) {
     await waitForNextTask();
   }
 }
+
+export const GROCERIES = {title: 'Groceries', items: ['Milk', 'Eggs']};
+
+export async function createMarketStore(notes = [GROCERIES]) {
+  const context = await createReminderStore({notes});
+  await assignMarket(context.store);
+  return context;
+}

@@ -96,11 +96,12 @@ export function MonthGrid({
         onChangeMonth={onChangeMonth}
       />
       <WeekdayRow />
-      {listGridWeeks(month).map(days => (
-        <View key={days[0]} style={styles.week}>
-          {days.map(day => (
+      {/* Index keys let a new month reuse the mounted cells. */}
+      {listGridWeeks(month).map((days, weekIndex) => (
+        <View key={weekIndex} style={styles.week}>
+          {days.map((day, dayIndex) => (
             <DayCell
-              key={day}
+              key={dayIndex}
               day={day}
               isToday={day === today}
               isOutsideMonth={getMonth(day) !== month}
