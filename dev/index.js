@@ -13,6 +13,7 @@ import {MenuView} from './menu_view';
 import {suppressClicksAfterDrags} from './mouse_drags';
 import {DateTimePicker} from './reminders/date_time_picker';
 import {NotificationOverlay} from './reminders/notification_overlay';
+import {addSampleDates} from './reminders/sample_dates';
 import {createReminderServices} from './reminders/services';
 import {addSampleNotes} from './sample_notes';
 import {createSharingServices} from './sharing/services';
@@ -45,6 +46,9 @@ async function startPreview() {
 
   if (parameters.has('notes')) {
     await addSampleNotes(await loadStore(), Number(parameters.get('notes')));
+  }
+  if (parameters.has('dates')) {
+    addSampleDates(await loadStore());
   }
 
   registerRootComponent(function PreviewApp() {

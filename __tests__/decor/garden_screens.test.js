@@ -53,7 +53,7 @@ test('leaving Settings asks before discarding a typed name', async () => {
   const {user} = await typeNewGardenName('Recipes');
 
   await pressButton(user, 'Back');
-  expect(screen.getByText('Discard this name?')).toBeOnTheScreen();
+  expect(screen.getByText('Discard what you typed?')).toBeOnTheScreen();
   await pressDialogButton(user, 'Discard');
 
   expect(screen.queryByLabelText('Garden name')).not.toBeOnTheScreen();

@@ -50,15 +50,28 @@ test('a link is shared as a message, which both platforms support', async () => 
   });
 });
 
+function emitUrl(url) {
+  Object.fromEntries(Linking.addEventListener.mock.calls).url({url});
+}
+
 test('an incoming URL reaches the listener with its fragment', () => {
   const listener = jest.fn();
-  links.subscribe(listener);
+  const unsubscribe = links.subscribe(listener);
 
-  const [eventName, emitEvent] = Linking.addEventListener.mock.calls[0];
-  emitEvent({url: 'memoniwa://g/1#key'});
+  emitUrl('memoniwa://g/1#key');
+  unsubscribe();
 
-  expect(eventName).toBe('url');
   expect(listener).toHaveBeenCalledWith('memoniwa://g/1#key');
+});
+
+test('a URL that arrives before the screens mount is delivered once', () => {
+  const listener = jest.fn();
+  emitUrl('memoniwa://g/1#key');
+
+  links.subscribe(listener)();
+  links.subscribe(listener)();
+
+  expect(listener.mock.calls).toEqual([['memoniwa://g/1#key']]);
 });
 
 test("the tests' libsodium offers nothing that the native binding lacks", async () => {

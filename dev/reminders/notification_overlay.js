@@ -14,7 +14,6 @@ import {
   useTheme,
 } from '../../src/theme';
 import {MenuView} from '../menu_view';
-import {useSampleDates} from './sample_dates';
 
 function NotificationBanner({notification, notifier}) {
   const styles = useStyles();
@@ -47,7 +46,6 @@ export const NotificationOverlay = observer(function NotificationOverlay({
 }) {
   const styles = useStyles();
   const {colors} = useTheme();
-  useSampleDates(loadStore);
   const [notification] = notifier.displayed.slice(-1);
   const arrivalActions = notifier.regions.map(place => ({
     title: `Arrive at ${place.label}`,

@@ -1,5 +1,4 @@
 import {runInAction} from 'mobx';
-import {useEffect} from 'react';
 import {addDays, getLocalInstant, getToday} from '../../src/domain/dates';
 import {hashString} from '../../src/domain/hash';
 
@@ -33,13 +32,4 @@ export function addSampleDates({noteStore}) {
       .filter((_, index) => index % NOTES_PER_DATED_NOTE === 0)
       .forEach(note => noteStore.updateNote(note.id, buildSchedule(note.id))),
   );
-}
-
-/** Applies the preview's `?dates` parameter. */
-export function useSampleDates(loadStore) {
-  useEffect(() => {
-    if (new URLSearchParams(window.location.search).has('dates')) {
-      loadStore().then(addSampleDates);
-    }
-  }, [loadStore]);
 }

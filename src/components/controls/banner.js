@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
   message: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 180,
+    flexBasis: 140,
     paddingVertical: SPACING.md,
   },
 });

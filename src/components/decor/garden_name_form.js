@@ -1,12 +1,11 @@
-import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {MAX_GARDEN_NAME_LENGTH} from '../../domain/garden_names';
 import {t} from '../../i18n';
-import {useServices} from '../../stores/context';
 import {SPACING} from '../../theme';
 import {Button} from '../controls/button';
 import {TextField} from '../controls/text_field';
+import {useDiscardGuard} from '../controls/use_discard_guard';
 
 /** `onSubmit(name)` saves the name, or returns the code of its error. */
 export function GardenNameForm({
@@ -15,21 +14,10 @@ export function GardenNameForm({
   onSubmit,
   onClose,
 }) {
-  const {dialogs} = useServices();
-  const navigation = useNavigation();
   const [name, setName] = useState(initialName);
   const [errorCode, setErrorCode] = useState(null);
 
-  usePreventRemove(name.trim() !== initialName, async ({data}) => {
-    const isConfirmed = await dialogs.askConfirmation({
-      title: t('decor.gardens.discardTitle'),
-      confirmLabel: t('decor.gardens.discard'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      navigation.dispatch(data.action);
-    }
-  });
+  useDiscardGuard(name.trim() !== initialName);
 
   function changeName(text) {
     setName(text);

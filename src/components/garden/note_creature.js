@@ -1,31 +1,16 @@
 import {observer} from 'mobx-react';
-import {StyleSheet} from 'react-native';
 import {getAppearance} from '../../domain/appearance';
-import {formatDayRange} from '../../i18n/dates';
 import {useStore} from '../../stores/context';
 import {describeCreature, getNoteName} from '../cells/note_text';
-import {TILE_SIZE} from './map_camera';
+import {DateSign} from './date_sign';
 import {MapCreature} from './map_creature';
-import {Sign} from './sign';
-
-const DateSign = observer(function DateSign({note}) {
-  const hasRoomBeside = useStore().gardenStore.isTileFree({
-    ...note,
-    tileX: note.tileX + 1,
-  });
-  return (
-    <Sign
-      text={formatDayRange(note.dateStart, note.dateEnd)}
-      style={hasRoomBeside ? styles.signBeside : styles.signBehind}
-    />
-  );
-});
 
 /** The MapCreature of `note`, with its name and its date sign. */
-export function NoteCreature({note, ...props}) {
+export const NoteCreature = observer(function NoteCreature({note, ...props}) {
+  const {gardenStore} = useStore();
+  const {dateStart, dateEnd, gardenId, tileX, tileY} = note;
   return (
     <>
-      {note.dateStart && <DateSign note={note} />}
       <MapCreature
         appearance={getAppearance(note)}
         name={getNoteName(note)}
@@ -33,21 +18,17 @@ export function NoteCreature({note, ...props}) {
         seed={note.id}
         {...props}
       />
+      {dateStart && (
+        <DateSign
+          dateStart={dateStart}
+          dateEnd={dateEnd}
+          hasRoomBeside={gardenStore.isTileFree({
+            gardenId,
+            tileX: tileX + 1,
+            tileY,
+          })}
+        />
+      )}
     </>
   );
-}
-
-const styles = StyleSheet.create({
-  signBeside: {
-    position: 'absolute',
-    left: TILE_SIZE - 10,
-    bottom: 18,
-    width: TILE_SIZE + 10,
-  },
-  signBehind: {
-    position: 'absolute',
-    left: -5,
-    bottom: TILE_SIZE - 20,
-    width: TILE_SIZE + 10,
-  },
 });

@@ -5,7 +5,7 @@ import {AppText} from '../controls/app_text';
 import {MAP_FONT_SCALE_LIMIT} from './name_tag';
 
 /** A wooden board on a post. */
-export function Sign({text, isLarge = false, style}) {
+export function Sign({text, isLarge = false, hasPost = true, style}) {
   return (
     <View style={[styles.sign, style]}>
       <View style={[styles.board, isLarge && styles.largeBoard]}>
@@ -16,7 +16,7 @@ export function Sign({text, isLarge = false, style}) {
           {text}
         </AppText>
       </View>
-      <View style={[styles.post, isLarge && styles.largePost]} />
+      {hasPost && <View style={[styles.post, isLarge && styles.largePost]} />}
     </View>
   );
 }

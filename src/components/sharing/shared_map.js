@@ -5,12 +5,11 @@ import {SheetManager} from 'react-native-actions-sheet';
 import {getFenceConnections} from '../../domain/placements';
 import {LANDMARK_SIZE_TILES} from '../../domain/scenery';
 import {SharedScene} from '../../domain/SharedScene';
-import {formatDayRange} from '../../i18n/dates';
 import {useStore} from '../../stores/context';
 import {getNoteName} from '../cells/note_text';
+import {DateSign} from '../garden/date_sign';
 import {scrollToTile, TILE_SIZE, useMapCamera} from '../garden/map_camera';
 import {MapCreature} from '../garden/map_creature';
-import {Sign} from '../garden/sign';
 import {TileMap} from '../garden/tile_map';
 import {TileSlot} from '../garden/tile_slot';
 import {ItemSprite} from '../sprites/item_sprite';
@@ -33,25 +32,23 @@ function NamedCreature({name, appearance, ...props}) {
 
 function ResidentCreature({scene, creature}) {
   const {note, dateStart, dateEnd, tileX, tileY} = creature;
-  const signStyle = scene.isTileFree({tileX: tileX + 1, tileY})
-    ? styles.signBeside
-    : styles.signBehind;
   const showNote = () =>
     SheetManager.show('sharedNote', {payload: {note, appearance: creature}});
   return (
     <>
-      {dateStart && (
-        <Sign
-          text={formatDayRange(dateStart, dateEnd)}
-          style={[styles.sign, signStyle]}
-        />
-      )}
       <NamedCreature
         appearance={creature}
         name={note && getNoteName(note)}
         seed={`${tileX}:${tileY}`}
         onPress={note && showNote}
       />
+      {dateStart && (
+        <DateSign
+          dateStart={dateStart}
+          dateEnd={dateEnd}
+          hasRoomBeside={scene.isTileFree({tileX: tileX + 1, tileY})}
+        />
+      )}
     </>
   );
 }
@@ -145,7 +142,4 @@ export const SharedMap = observer(function SharedMap({garden}) {
 
 const styles = StyleSheet.create({
   landmark: {width: LANDMARK_SIZE, height: LANDMARK_SIZE},
-  sign: {position: 'absolute', width: TILE_SIZE + 10},
-  signBeside: {left: TILE_SIZE - 10, bottom: 18},
-  signBehind: {left: -5, bottom: TILE_SIZE - 20},
 });

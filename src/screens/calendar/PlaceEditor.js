@@ -1,4 +1,3 @@
-import {usePreventRemove} from '@react-navigation/native';
 import {useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/controls/app_text';
@@ -6,6 +5,7 @@ import {Button} from '../../components/controls/button';
 import {Chip} from '../../components/controls/chip';
 import {ScrollScreen} from '../../components/controls/scroll_screen';
 import {TextField} from '../../components/controls/text_field';
+import {useDiscardGuard} from '../../components/controls/use_discard_guard';
 import {ChipGroup} from '../../components/reminders/form_parts';
 import {PermissionBanner} from '../../components/reminders/permission_banner';
 import {PositionField} from '../../components/reminders/position_field';
@@ -55,7 +55,7 @@ function buildInitialValues(place) {
 }
 
 /** Edits the place `placeId`, or creates a place for the note `noteId`. */
-export function PlaceEditorScreen({navigation, route}) {
+export function PlaceEditorScreen({route}) {
   const {noteId, placeId, usesCurrentLocation} = route.params;
   const {placeStore, toastStore} = useStore();
   const {dialogs} = useServices();
@@ -68,7 +68,7 @@ export function PlaceEditorScreen({navigation, route}) {
     text: initialValues.text,
   });
   const [showsErrors, setShowsErrors] = useState(false);
-  const isFinishedRef = useRef(false);
+  const isSavedRef = useRef(false);
 
   const {
     position,
@@ -81,29 +81,14 @@ export function PlaceEditorScreen({navigation, route}) {
     label !== initialValues.label ||
     (text !== initialValues.text && !isCurrentLocation);
 
-  usePreventRemove(hasTypedText, async ({data}) => {
-    const mayLeave =
-      isFinishedRef.current ||
-      (await dialogs.askConfirmation({
-        title: t('reminders.place.discardTitle'),
-        confirmLabel: t('reminders.place.discard'),
-        isDestructive: true,
-      }));
-    if (mayLeave) {
-      navigation.dispatch(data.action);
-    }
-  });
-
-  function finishEditing() {
-    isFinishedRef.current = true;
-    navigation.goBack();
-  }
+  const finishEditing = useDiscardGuard(hasTypedText);
 
   function savePlace() {
     setShowsErrors(true);
-    if (labelError || positionError || isFinishedRef.current) {
+    if (labelError || positionError || isSavedRef.current) {
       return;
     }
+    isSavedRef.current = true;
     const savedId = placeStore.savePlace({
       id: placeId,
       label: finalLabel,

@@ -1,16 +1,15 @@
-import {usePreventRemove} from '@react-navigation/native';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/controls/app_text';
 import {Button} from '../../components/controls/button';
 import {DateField} from '../../components/controls/date_field';
 import {ScrollScreen} from '../../components/controls/scroll_screen';
+import {useDiscardGuard} from '../../components/controls/use_discard_guard';
 import {ChoiceChips} from '../../components/sharing/choice_chips';
 import {SourceGardenFields} from '../../components/sharing/create/source_garden_fields';
 import {SurveyFields} from '../../components/sharing/create/survey_fields';
 import {describeError} from '../../components/sharing/error_text';
 import {RequestError} from '../../components/sharing/request_error';
-import {confirmDeletion} from '../../components/sharing/use_garden_actions';
 import {useRequest} from '../../components/sharing/use_request';
 import {addDays, getToday} from '../../domain/dates';
 import {
@@ -19,7 +18,7 @@ import {
   parseSurveyForm,
 } from '../../domain/shared_gardens';
 import {t} from '../../i18n';
-import {useServices, useStore} from '../../stores/context';
+import {useStore} from '../../stores/context';
 import {useGardenRedirect} from './use_garden_redirect';
 
 const DEFAULT_WINDOW_DAY_COUNT = 14;
@@ -49,7 +48,6 @@ function hasTypedText({question, optionsTexts}) {
 
 export function CreateSharedGardenScreen({navigation, route}) {
   const {sharingStore} = useStore();
-  const {dialogs} = useServices();
   const {isBusy, error, runRequest} = useRequest();
   const [form, setForm] = useState(buildInitialForm);
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -61,11 +59,7 @@ export function CreateSharedGardenScreen({navigation, route}) {
   const areNotesReadable = route.params?.reviewedGardenId === sourceGardenId;
   const clearReview = () => navigation.setParams({reviewedGardenId: undefined});
 
-  usePreventRemove(hasTypedText(form) && !gardenId, async ({data}) => {
-    if (await confirmDeletion(dialogs, 'discard')) {
-      navigation.dispatch(data.action);
-    }
-  });
+  useDiscardGuard(hasTypedText(form) && !gardenId);
   useGardenRedirect(gardenId);
 
   function editForm(changes) {
