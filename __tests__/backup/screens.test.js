@@ -69,7 +69,7 @@ test('a new phone is offered the permission that restored reminders need', async
   services.notifier.permissions.notifications = 'undetermined';
   await pressButton(user, 'Restore');
 
-  await user.press(await findText('Allow notifications to be reminded'));
+  await user.press(await findText(/allow notifications/i));
 
   await waitFor(() =>
     expect(services.notifier.permissions.notifications).toBe('granted'),
