@@ -50,8 +50,11 @@ test('a link is shared as a message, which both platforms support', async () => 
   });
 });
 
+// The adapter subscribes as it is imported.
+const nativeListeners = Object.fromEntries(Linking.addEventListener.mock.calls);
+
 function emitUrl(url) {
-  Object.fromEntries(Linking.addEventListener.mock.calls).url({url});
+  nativeListeners.url({url});
 }
 
 test('an incoming URL reaches the listener with its fragment', () => {

@@ -9,8 +9,7 @@ import {
   isOnFirstVisit,
 } from './notes.js';
 
-/** Compares two notes, or two entries of the field guide. */
-export function isMoreGrown(first, second) {
+function isMoreGrown(first, second) {
   return STAGES.indexOf(first.stage) > STAGES.indexOf(second.stage);
 }
 

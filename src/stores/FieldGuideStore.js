@@ -13,18 +13,19 @@ export const FieldGuideStore = types
   .model('FieldGuideStore', {metSpecies: RecordMap})
   .actions(self => ({
     start() {
-      getRoot(self).noteStore.addChangeListener(self.recordCreature);
+      getRoot(self).noteStore.addChangeListener((note, previousNote) => {
+        if (note && note.stage !== previousNote?.stage) {
+          const palette = selectPalette(note.id);
+          self.admitEntry({id: note.species, stage: note.stage, palette});
+        }
+      });
     },
 
-    recordCreature(note) {
-      if (!note) {
-        return;
-      }
-      const {species, stage} = note;
-      const metStage = self.metSpecies.get(species)?.stage ?? 'egg';
-      if (STAGES.indexOf(stage) > STAGES.indexOf(metStage)) {
-        const palette = selectPalette(note.id);
-        self.metSpecies.set(species, {id: species, stage, palette});
+    /** Stores `{id, stage, palette}` if it is the most grown of its species. */
+    admitEntry(entry) {
+      const metStage = self.metSpecies.get(entry.id)?.stage ?? 'egg';
+      if (STAGES.indexOf(entry.stage) > STAGES.indexOf(metStage)) {
+        self.metSpecies.set(entry.id, entry);
       }
     },
   }));

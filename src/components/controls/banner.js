@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {SPACING, useTheme} from '../../theme';
+import {RADIUS, SPACING, useTheme} from '../../theme';
 import {useAnnouncement} from '../../utils/use_announcement';
 import {AppText} from './app_text';
 import {Button} from './button';
@@ -34,6 +34,11 @@ export function Banner({
   );
 }
 
+/** A Banner in the shape of the sections and fields around it. */
+export function InlineBanner(props) {
+  return <Banner style={styles.inline} {...props} />;
+}
+
 const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
@@ -43,6 +48,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
   },
+  inline: {borderRadius: RADIUS.md},
   message: {
     flexGrow: 1,
     flexShrink: 1,

@@ -8,7 +8,6 @@ import {t} from '../../i18n';
 import {RADIUS, SPACING, useTheme} from '../../theme';
 import {Row} from '../cells/row';
 import {AppText} from '../controls/app_text';
-import {Banner} from '../controls/banner';
 import {Button} from '../controls/button';
 import {Touchable} from '../controls/touchable';
 
@@ -57,10 +56,6 @@ export function FormActions({removeLabel, canSave = true, onRemove, onSave}) {
   );
 }
 
-export function FormBanner(props) {
-  return <Banner style={styles.banner} {...props} />;
-}
-
 /** A compact warning whose tap leads to the remedy. */
 export function WarningButton({message, isError, style, onPress}) {
   const {colors} = useTheme();
@@ -81,7 +76,6 @@ export function WarningButton({message, isError, style, onPress}) {
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
   field: {flexGrow: 1, maxWidth: '100%'},
-  banner: {borderRadius: RADIUS.md},
   warning: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -3,7 +3,8 @@ import {observer} from 'mobx-react';
 import {t} from '../../i18n';
 import {useStore} from '../../stores/context';
 import {AppText} from '../controls/app_text';
-import {FormBanner, WarningButton} from './form_parts';
+import {InlineBanner} from '../controls/banner';
+import {WarningButton} from './form_parts';
 
 /** The prompt for the permission `name`, shown only while it is refused. */
 export const PermissionBanner = observer(function PermissionBanner({name}) {
@@ -14,7 +15,7 @@ export const PermissionBanner = observer(function PermissionBanner({name}) {
   }
   return (
     <>
-      <FormBanner
+      <InlineBanner
         icon={TriangleAlert}
         isError
         message={t(`reminders.permissions.prompts.${name}`)}

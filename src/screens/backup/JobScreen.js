@@ -3,7 +3,7 @@ import {useEffect} from 'react';
 import {describeCause} from '../../components/backup/backup_text';
 import {JobPage} from '../../components/backup/job_page';
 import {JobProgress} from '../../components/backup/job_progress';
-import {Notice} from '../../components/backup/notice';
+import {InlineBanner} from '../../components/controls/banner';
 import {Button} from '../../components/controls/button';
 
 /**
@@ -35,7 +35,7 @@ export const JobScreen = observer(function JobScreen({
           key={state.status}
           footer={<Button label={startLabel} onPress={() => job.start()} />}>
           {state.status === 'failed' && (
-            <Notice isError message={describeCause(state.errorCode)} />
+            <InlineBanner isError message={describeCause(state.errorCode)} />
           )}
           {children}
         </JobPage>

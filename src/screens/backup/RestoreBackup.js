@@ -8,7 +8,7 @@ import {CountSection} from '../../components/backup/count_section';
 import {GardenButton} from '../../components/backup/garden_button';
 import {Headline} from '../../components/backup/headline';
 import {JobPage} from '../../components/backup/job_page';
-import {Notice} from '../../components/backup/notice';
+import {InlineBanner} from '../../components/controls/banner';
 import {Row} from '../../components/cells/row';
 import {Section} from '../../components/cells/section';
 import {Button} from '../../components/controls/button';
@@ -59,7 +59,7 @@ function RestoreResult({counts, lostPlaceCount, permissionNames, sampleNotes}) {
       />
       <ScheduleWarning requiredNames={permissionNames} />
       {lostPlaceCount > 0 && (
-        <Notice
+        <InlineBanner
           message={t('backup.restore.lostPlaces', {count: lostPlaceCount})}
         />
       )}

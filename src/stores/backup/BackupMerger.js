@@ -1,7 +1,5 @@
 import {compareStructural} from 'mobx';
-import {applyPatch} from 'mobx-state-tree';
 import {
-  isMoreGrown,
   mergeGardens,
   mergeNotes,
   prepareMissingNote,
@@ -112,11 +110,7 @@ export class BackupMerger {
   }
 
   mergeMetSpecies(entry) {
-    const {metSpecies} = this.rootStore.fieldGuideStore;
-    const localEntry = metSpecies.get(entry.id);
-    if (!localEntry || isMoreGrown(entry, localEntry)) {
-      applyPatch(metSpecies, {op: 'add', path: `/${entry.id}`, value: entry});
-    }
+    this.rootStore.fieldGuideStore.admitEntry(entry);
   }
 
   mergePlacement(placement) {

@@ -4,7 +4,7 @@ import {START_DAY_REMINDER_TIME} from '../../../domain/schedule';
 import {t} from '../../../i18n';
 import {formatTime} from '../../../i18n/dates';
 import {DateForm} from '../../reminders/date_form';
-import {FormBanner} from '../../reminders/form_parts';
+import {InlineBanner} from '../../controls/banner';
 import {TimeForm} from '../../reminders/time_form';
 import {Sheet} from '../sheet';
 
@@ -19,7 +19,7 @@ export function DateSheet({payload: {noteId}}) {
       closeLabel={t('common.cancel')}>
       {needsTime ? (
         <>
-          <FormBanner
+          <InlineBanner
             message={t('reminders.time.morningPassed', {
               time: formatTime(START_DAY_REMINDER_TIME),
             })}

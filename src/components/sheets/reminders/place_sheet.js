@@ -14,7 +14,7 @@ import {Row} from '../../cells/row';
 import {Section} from '../../cells/section';
 import {Button} from '../../controls/button';
 import {IconButton} from '../../controls/icon_button';
-import {FormBanner} from '../../reminders/form_parts';
+import {InlineBanner} from '../../controls/banner';
 import {PermissionBanner} from '../../reminders/permission_banner';
 import {Sheet} from '../sheet';
 
@@ -94,7 +94,7 @@ export const PlaceSheet = observer(function PlaceSheet({payload: {noteId}}) {
         <PermissionBanner key={name} name={name} />
       ))}
       {isFull && (
-        <FormBanner
+        <InlineBanner
           message={t('reminders.place.limit', {limit: MAX_ACTIVE_PLACE_COUNT})}
         />
       )}
