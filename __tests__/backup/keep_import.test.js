@@ -83,6 +83,14 @@ test('a web link that the text holds is not repeated', () => {
   );
 });
 
+test('a web link is added when the text holds only a longer one', () => {
+  const textContent = `${LINK.url}map`;
+
+  expect(parseFields({textContent, annotations: [LINK]}).body).toBe(
+    `${textContent}\n\n${LINK.url}`,
+  );
+});
+
 test('a web link of a checklist becomes an item', () => {
   const {items} = parseFields({
     listContent: [{text: 'Tickets'}],

@@ -43,6 +43,22 @@ test.each([
   });
 });
 
+test('text after a line separator in a heading is kept', () => {
+  expect(parseTextNote('a.md', '# Kyoto\u2028Temples')).toMatchObject({
+    title: 'Kyoto',
+    body: 'Temples',
+  });
+});
+
+test.each(['12. März', '○○さんに電話', '[x](https://park.example)'])(
+  'the item %j keeps what resembles a marker',
+  text => {
+    expect(parseTextNote('a.md', `- ${text}`).items).toEqual([
+      {text, checked: false},
+    ]);
+  },
+);
+
 test('a list that the app wrote as text comes back as that list', () => {
   const note = {title: 'Groceries', body: '', items: ITEMS};
 
@@ -53,6 +69,7 @@ test.each([
   ['numbered steps', '1. Boil\n2. Drain'],
   ['an outline', '- Trip\n  - Kyoto'],
   ['bold lines', '**When** May\n**Where** Nara'],
+  ['an ellipsis', '・・・そして朝'],
   ['a link', '[x](https://park.example)'],
   ['prose around a checklist', 'Before\n- [ ] milk\nAfter'],
 ])('a file of %s stays text, unchanged', (_, body) => {

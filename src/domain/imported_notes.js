@@ -17,7 +17,7 @@ import {buildNote, endVisit} from './notes.js';
 /** Returns `text` with `\n` line breaks and no blank lines around it. */
 export function normalizeBody(text) {
   return text
-    .replace(/\r\n?/g, '\n')
+    .replace(/\r\n?|[\u0085\u2028\u2029]/g, '\n')
     .replace(/^\s*\n/, '')
     .trimEnd();
 }

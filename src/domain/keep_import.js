@@ -4,6 +4,7 @@ import {normalizeBody} from './imported_notes.js';
 import {joinLines} from './item_text.js';
 
 const MICROSECONDS_PER_MILLISECOND = 1000;
+const URL_CONTINUATION_PATTERN = /^[/.?#]*[\w%&=~-]/;
 
 // Other Takeout products also write `title`, `color` and `isArchived`.
 const IDENTIFYING_FIELDS = [
@@ -44,10 +45,18 @@ function parseInstant(microseconds) {
   return instant > 0 && v.is(InstantSchema, instant) ? instant : null;
 }
 
+/** The start of a longer URL does not count as `url`. */
+function containsUrl(text, url) {
+  const [, ...followingTexts] = text.split(url.replace(/\/$/, ''));
+  return followingTexts.some(
+    followingText => !URL_CONTINUATION_PATTERN.test(followingText),
+  );
+}
+
 /** Returns the URLs of link cards that `text` does not already hold. */
 function listMissingUrls(annotations, text) {
   const urls = new Set(annotations.map(({url}) => url.trim()));
-  return Array.from(urls).filter(url => !text.includes(url.replace(/\/$/, '')));
+  return Array.from(urls).filter(url => url !== '' && !containsUrl(text, url));
 }
 
 function parseTextContent({textContent, annotations}) {

@@ -5,13 +5,22 @@ const MARKDOWN_NAME_PATTERN = /\.(md|markdown)$/i;
 const HEADING_PATTERN = /^\s*[#＃]{1,6}[^\S\n]+(\S.*)/;
 
 const CHECKBOX_LINE_PATTERN =
-  /^\s*(?:[-*+•・－＊]\s*|\d+[.)]\s+)?(?:[[［][\sxXｘＸ✓✔]?[\]］](?!\()|[☐☑☒□✅✓✔])/;
+  /^\s*(?:[-*+•・－＊]\s*|\d+[.)]\s+)?(?:[[［] ?[\sxXｘＸ×✓✔]? ?[\]］](?!\()|[☐☑☒□◻⬜✅✓✔])/;
 
-// Indented bullets are an outline, whose levels a list would lose.
-const BULLET_LINE_PATTERN = /^(?:[-*+－＊](?:\s|$)|[•・･])/;
+// Indented bullets are an outline, whose levels a list would lose. Several
+// dots in a row are an ellipsis.
+const BULLET_LINE_PATTERN = /^(?:[-*+－＊](?:\s|$)|[•・･](?![•・･]))/;
 
 function isListLine(line) {
   return CHECKBOX_LINE_PATTERN.test(line) || BULLET_LINE_PATTERN.test(line);
+}
+
+// parseListItems takes nothing after a checkbox for a marker, which keeps the
+// number in "- 12. März" and the circles in "- ○○さん".
+function convertBulletToCheckbox(line) {
+  return CHECKBOX_LINE_PATTERN.test(line)
+    ? line
+    : line.replace(BULLET_LINE_PATTERN, '☐ ');
 }
 
 function trimLineEnds(text) {
@@ -55,13 +64,16 @@ export function parseTextNote(fileName, text, {importedAt = Date.now()} = {}) {
     fileName,
     trimLineEnds(normalizeBody(text)),
   );
-  const isList = content !== '' && listFilledLines(content).every(isListLine);
+  const lines = listFilledLines(content);
+  const isList = lines.length > 0 && lines.every(isListLine);
   return {
     sourceKey: 'text',
     kind: isList ? 'list' : 'text',
     title: title.trim(),
     body: isList ? '' : content,
-    items: isList ? parseListItems(content) : [],
+    items: isList
+      ? parseListItems(lines.map(convertBulletToCheckbox).join('\n'))
+      : [],
     createdAt: importedAt,
     updatedAt: importedAt,
     isPinned: false,

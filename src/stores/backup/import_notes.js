@@ -58,6 +58,13 @@ async function planFiles(files, plan, context) {
   }
 }
 
+// A restore that is running as well may have added an edited `note` by now.
+function addMissingNote(noteStore, note) {
+  if (!noteStore.getNote(note.id)) {
+    noteStore.admitNote(note);
+  }
+}
+
 /** Has the user pick files, reads them all, and only then adds their notes. */
 export async function importNotes(rootStore, context) {
   const {documents} = getEnv(rootStore);
@@ -77,7 +84,7 @@ export async function importNotes(rootStore, context) {
   }
   const writes = plan
     .listNotes()
-    .map(note => () => rootStore.noteStore.admitNote(note));
+    .map(note => () => addMissingNote(rootStore.noteStore, note));
   await writeBatches(rootStore, writes, context);
   return plan.buildSummary();
 }
