@@ -106,13 +106,10 @@ describe('a note that is on the phone and in the backup', () => {
     expect(counts.trashedNotes).toBe(1);
   });
 
-  test('leaves the trash if the backup holds a later edit', async () => {
-    const deletedAt = Date.now();
+  test('leaves the trash if the backup holds an edit that the phone lacked', async () => {
+    const local = {...OLDER, deletedAt: Date.now()};
 
-    const {note} = await mergeVersions({
-      local: {deletedAt},
-      backup: {updatedAt: deletedAt + 1},
-    });
+    const {note} = await mergeVersions({local, backup: NEWER});
 
     expect(note.deletedAt).toBeNull();
   });
@@ -131,6 +128,63 @@ test('only the creature whose tile is taken moves', async () => {
   );
   expect(movedNotes).toMatchObject([{title: 'A'}]);
   expect(store.gardenStore.countNotes(HOME_GARDEN_ID)).toBe(4);
+});
+
+test('newer text survives a keystroke in a note that was open during the restore', async () => {
+  const file = await buildBackup([{id: 'trip', body: 'Nara', updatedAt: 20}]);
+  const {store} = await createTestStore({
+    notes: [{id: 'trip', body: 'Kyoto', updatedAt: 10}],
+  });
+  store.noteStore.openNote('trip');
+  await restoreBackup(store, file);
+
+  store.noteStore.editNote('trip', {body: 'Kyoto!'});
+  store.noteStore.closeNote('trip');
+
+  expect(store.noteStore.activeNotes).toMatchObject([
+    {body: 'Kyoto!'},
+    {body: 'Nara'},
+  ]);
+});
+
+test('a fence keeps its tile, and the note written since moves aside', async () => {
+  const position = {gardenId: HOME_GARDEN_ID, tileX: 1, tileY: 1};
+  const file = await buildBackup([], ({decorStore}) =>
+    decorStore.placeItem('fence', position),
+  );
+  const {store} = await createTestStore({notes: [{title: 'New', ...position}]});
+
+  await restoreBackup(store, file);
+
+  expect(store.decorStore.placements).toMatchObject([position]);
+  expect(store.gardenStore.countNotes(HOME_GARDEN_ID)).toBe(1);
+});
+
+test('a restored garden gets a name and an order of its own', async () => {
+  const file = await buildBackup([], ({decorStore}) =>
+    decorStore.addGarden('Work'),
+  );
+  const {store} = await createTestStore();
+  store.decorStore.addGarden('work');
+
+  await restoreBackup(store, file);
+
+  expect(store.gardenStore.sortedGardens.slice(1)).toMatchObject([
+    {name: 'work', order: 1},
+    {name: 'Work 2', order: 2},
+  ]);
+});
+
+test('a crown leaves a trashed wearer for the restored one', async () => {
+  const file = await buildBackup([{title: 'Restored', outfitId: 'gold_crown'}]);
+  const {store} = await createTestStore({
+    notes: [{title: 'Local', outfitId: 'gold_crown', deletedAt: Date.now()}],
+  });
+
+  await restoreBackup(store, file);
+
+  expect(store.noteStore.activeNotes).toMatchObject([{outfitId: 'gold_crown'}]);
+  expect(store.noteStore.trashedNotes).toMatchObject([{outfitId: null}]);
 });
 
 test('a crown stays with its wearer on the phone', async () => {

@@ -3,7 +3,10 @@ import {
   MAX_NOTE_CHARACTER_COUNT,
   MAX_NOTE_ITEM_COUNT,
 } from '../../src/domain/notes';
-import {MAX_PHOTO_BYTE_COUNT} from '../../src/storage/file_limits';
+import {
+  MAX_PHOTO_BYTE_COUNT,
+  MAX_RECORD_PART_BYTE_COUNT,
+} from '../../src/storage/file_limits';
 import {readZipTexts} from '../../test/backup/files';
 import {restoreBackup, saveBackup} from '../../test/backup/jobs';
 import {addPhotoFrame, PHOTO_URI} from '../../test/backup/photo_frame';
@@ -97,20 +100,70 @@ test('a frame whose photo is missing can be saved and restored', async () => {
   ]);
 });
 
-test('a backup with a record that a restore would refuse is not saved', async () => {
-  const {store, services} = await createTestStore({
-    notes: [{title: 'A', openCount: -1}],
+describe('a record that a restore would refuse', () => {
+  const notes = [{title: 'Invalid', openCount: -1}, {title: 'Valid'}];
+
+  test('does not keep the others from being restored', async () => {
+    const oldDevice = await createTestStore({notes});
+    const {store} = await createTestStore();
+
+    await restoreBackup(store, await saveBackup(oldDevice.store));
+
+    expect(store.noteStore.activeNotes).toMatchObject([{title: 'Valid'}]);
   });
 
-  const {errorCode} = await runSaveJob(store);
+  test('is counted as omitted', async () => {
+    const {store} = await createTestStore({notes});
 
-  expect(errorCode).toBe('unsavableRecord');
-  expect(services.documents.savedFiles).toEqual([]);
+    const {result} = await runSaveJob(store);
+
+    expect(result).toMatchObject({counts: {notes: 1}, omittedRecordCount: 1});
+  });
+
+  test('is still in the readable text', async () => {
+    const {store} = await createTestStore({notes});
+
+    const texts = readZipTexts(await saveBackup(store));
+
+    expect(texts['notes.txt']).toContain('Invalid');
+  });
+});
+
+test('a note that did not load is counted as omitted', async () => {
+  const {store, services} = await createTestStore();
+  services.storage.values.set('notes:corrupt', '{"id":');
+
+  const {result} = await runSaveJob(await restartStore(store));
+
+  expect(result.omittedRecordCount).toBe(1);
+});
+
+test('a photo past the size limit is omitted from a backup', async () => {
+  const device = await createTestStore();
+  addPhotoFrame(device, new Uint8Array(MAX_PHOTO_BYTE_COUNT + 1));
+
+  const {result} = await runSaveJob(device.store);
+
+  expect(result).toMatchObject({counts: {photos: 0}, omittedPhotoCount: 1});
+});
+
+test('an unreadable photo is omitted from a backup', async () => {
+  const device = await createTestStore();
+  addPhotoFrame(device);
+  jest
+    .spyOn(device.services.photos, 'readBytes')
+    .mockRejectedValue(new Error('EIO'));
+
+  const {result} = await runSaveJob(device.store);
+
+  expect(result.omittedPhotoCount).toBe(1);
 });
 
 test('a backup past the limits of a restore is not saved', async () => {
-  const device = await createTestStore();
-  addPhotoFrame(device, new Uint8Array(MAX_PHOTO_BYTE_COUNT + 1));
+  const requestedBy = 'a'.repeat(MAX_RECORD_PART_BYTE_COUNT);
+  const device = await createTestStore({
+    notes: [{items: [{text: 'milk', requestedBy}]}],
+  });
 
   const {errorCode} = await runSaveJob(device.store);
 

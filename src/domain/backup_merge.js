@@ -1,3 +1,4 @@
+import {findAvailableName} from './garden_names.js';
 import {STAGES} from './growth.js';
 import {deriveNoteId, hasSameContent} from './note_content.js';
 import {
@@ -13,11 +14,27 @@ function isMoreGrown(first, second) {
   return STAGES.indexOf(first.stage) > STAGES.indexOf(second.stage);
 }
 
-/** Returns a garden large enough for both, under the name given on the phone. */
-export function mergeGardens(localGarden, backupGarden) {
+/**
+ * Returns `backupGarden` as it joins `localGardens`, which are in order. It
+ * gets a name and an order of its own; if it is one of them, it keeps the name
+ * given on the phone and becomes large enough for both.
+ */
+export function mergeGarden(localGardens, backupGarden) {
+  const localGarden = localGardens.find(({id}) => id === backupGarden.id);
+  const localNames = localGardens.map(garden => garden.name).filter(Boolean);
+  const name = findAvailableName(backupGarden.name, localNames);
+  if (!localGarden) {
+    const isOrderTaken = localGardens.some(
+      garden => garden.order === backupGarden.order,
+    );
+    const order = isOrderTaken
+      ? localGardens.at(-1).order + 1
+      : backupGarden.order;
+    return {...backupGarden, name, order};
+  }
   return {
     ...localGarden,
-    name: localGarden.name || backupGarden.name,
+    name: localGarden.name || name,
     widthTiles: Math.max(localGarden.widthTiles, backupGarden.widthTiles),
     heightTiles: Math.max(localGarden.heightTiles, backupGarden.heightTiles),
   };
@@ -48,11 +65,11 @@ function mergeGrowth(localNote, backupNote) {
   };
 }
 
-// A restore never moves a note to the trash. It takes one out only if the
-// backup holds an edit that was made after the deletion.
+// A restore never moves a note to the trash. It takes one out if the backup
+// holds an edit that the phone lacked, which the trash would soon delete unseen.
 function mergeDeletedAt(localNote, backupNote) {
   const isRevived =
-    isActiveNote(backupNote) && backupNote.updatedAt > localNote.deletedAt;
+    isActiveNote(backupNote) && backupNote.updatedAt > localNote.updatedAt;
   return isRevived ? null : localNote.deletedAt;
 }
 
@@ -78,13 +95,18 @@ function buildOlderCopy(olderNote, mergedNote, formatCopyTitle, now) {
 
 /**
  * Merges two records of one note. The one edited last wins, or the phone's on
- * a tie. The creature keeps its tile, its crown and the further growth.
+ * a tie. The creature keeps its tile, its crown and the further growth. The
+ * phone's also wins while `isOpen`: its editor would overwrite any other text.
  * @returns {{mergedNote: object, olderCopy: ?object}} `olderCopy` holds the
  *   content that lost, if it differs.
  */
-export function mergeNotes(localNote, backupNote, {formatCopyTitle, now}) {
+export function mergeNotes(
+  localNote,
+  backupNote,
+  {formatCopyTitle, isOpen, now},
+) {
   const [newerNote, olderNote] =
-    backupNote.updatedAt > localNote.updatedAt
+    backupNote.updatedAt > localNote.updatedAt && !isOpen
       ? [backupNote, localNote]
       : [localNote, backupNote];
   const mergedNote = {

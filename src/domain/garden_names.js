@@ -12,6 +12,19 @@ function foldName(name) {
   return name.normalize('NFKC').toLowerCase();
 }
 
+function isNameTaken(name, otherNames) {
+  return otherNames.map(foldName).includes(foldName(name));
+}
+
+/** Returns `name`, numbered if needed to differ from all `otherNames`. */
+export function findAvailableName(name, otherNames) {
+  let candidate = name;
+  for (let number = 2; isNameTaken(candidate, otherNames); number += 1) {
+    candidate = `${name} ${number}`;
+  }
+  return candidate;
+}
+
 /** Returns 'blank', 'tooLong' or 'duplicate', or null if `name` is usable. */
 export function findGardenNameError(name, otherNames) {
   if (name === '') {
@@ -20,5 +33,5 @@ export function findGardenNameError(name, otherNames) {
   if (truncateText(name, MAX_GARDEN_NAME_LENGTH) !== name) {
     return 'tooLong';
   }
-  return otherNames.map(foldName).includes(foldName(name)) ? 'duplicate' : null;
+  return isNameTaken(name, otherNames) ? 'duplicate' : null;
 }

@@ -20,18 +20,35 @@ const ManifestSchema = v.object({
   ),
 });
 
-function parseValue(schema, value, name, errorCode = 'damaged') {
+function parseValue(schema, value, name) {
   const {success, output, issues} = v.safeParse(schema, value, {
     abortEarly: true,
   });
   if (!success) {
     const [issue] = issues;
     throw new FileError(
-      errorCode,
+      'damaged',
       `${name} is invalid at ${v.getDotPath(issue)}: ${issue.message}`,
     );
   }
   return output;
+}
+
+/**
+ * Returns a backup's zip `entries` with paths relative to its manifest, or null
+ * if there is none. Unzipping and zipping again puts them in a directory.
+ */
+export function findBackupEntries(entries) {
+  const manifestEntry = entries.find(({path}) =>
+    `/${path}`.endsWith(`/${MANIFEST_PATH}`),
+  );
+  if (!manifestEntry) {
+    return null;
+  }
+  const directory = manifestEntry.path.slice(0, -MANIFEST_PATH.length);
+  return entries
+    .filter(({path}) => path.startsWith(directory))
+    .map(entry => ({...entry, path: entry.path.slice(directory.length)}));
 }
 
 export function getCollectionPrefix(collectionName) {
@@ -48,12 +65,13 @@ export function parseManifest(value) {
   return parseValue(ManifestSchema, value, MANIFEST_PATH);
 }
 
-/** Returns the JSON of a stored `record`, with only the fields of its schema. */
+/**
+ * Returns the JSON of a stored `record`, with only the fields of its schema, or
+ * null if a restore would refuse it.
+ */
 export function serializeRecord(collectionName, record) {
-  const schema = RECORD_SCHEMAS[collectionName];
-  return JSON.stringify(
-    parseValue(schema, record, collectionName, 'unsavableRecord'),
-  );
+  const {success, output} = v.safeParse(RECORD_SCHEMAS[collectionName], record);
+  return success ? JSON.stringify(output) : null;
 }
 
 /** Returns the array `records` with only the fields of their schema. */

@@ -1,5 +1,6 @@
 import {COLLECTION_NAMES, listPhotoUris} from '../domain/backup_records';
 import {
+  findBackupEntries,
   getCollectionPrefix,
   MANIFEST_PATH,
   parseManifest,
@@ -73,12 +74,14 @@ export function checkBackupSize({size}) {
  */
 export async function readBackup(file, reportProgress) {
   checkBackupSize(file);
-  const entries = await listZipEntries(file, () => reportProgress(0));
-  const entriesByPath = new Map(entries.map(entry => [entry.path, entry]));
-  const manifestEntry = entriesByPath.get(MANIFEST_PATH);
-  if (!manifestEntry) {
+  const entries = findBackupEntries(
+    await listZipEntries(file, () => reportProgress(0)),
+  );
+  if (!entries) {
     throw new FileError('notBackup', `zip has no ${MANIFEST_PATH}`);
   }
+  const entriesByPath = new Map(entries.map(entry => [entry.path, entry]));
+  const manifestEntry = entriesByPath.get(MANIFEST_PATH);
   checkEntries([manifestEntry]);
   const zipReader = new ZipReader(file);
   const {createdAt, counts} = parseManifest(

@@ -1,6 +1,6 @@
 import {parseKeepNote} from '../domain/keep_import';
 import {parseTextNote} from '../domain/text_import';
-import {MANIFEST_PATH} from './backup_format';
+import {findBackupEntries, MANIFEST_PATH} from './backup_format';
 import {MAX_FILE_BYTE_COUNT, MAX_NOTE_FILE_BYTE_COUNT} from './file_limits';
 import {decodeText, parseJson} from './file_text';
 import {checkLimit, FileError} from './FileError';
@@ -73,7 +73,7 @@ function isJsonEntry(entry) {
 
 async function listZipSources(file, onEntry) {
   const entries = await listZipEntries(file, onEntry);
-  if (entries.some(entry => entry.path === MANIFEST_PATH)) {
+  if (findBackupEntries(entries)) {
     throw new FileError('isBackup', `zip has ${MANIFEST_PATH}`);
   }
   const jsonEntries = entries.filter(isJsonEntry);

@@ -29,16 +29,24 @@ function encodeText(text) {
   return new TextEncoder().encode(text);
 }
 
+function countRecords(collections) {
+  return Object.values(collections).flat().length;
+}
+
 function checkRestoreLimit(name, value, maxValue) {
   checkLimit('tooLargeToSave', name, value, maxValue);
 }
 
 /** Yields arrays of serialized records. A long record gets a part to itself. */
-function* iterateParts(collectionName, records) {
+function* iterateParts(collectionName, records, invalidRecords) {
   let part = [];
   let characterCount = 0;
   for (const record of records) {
     const json = serializeRecord(collectionName, record);
+    if (json === null) {
+      invalidRecords.add(record);
+      continue;
+    }
     characterCount += json.length;
     if (characterCount > PART_CHARACTER_COUNT && part.length > 0) {
       yield part;
@@ -52,11 +60,14 @@ function* iterateParts(collectionName, records) {
   }
 }
 
+/** Returns `collections` with only the records that were written. */
 async function writeRecords(zipWriter, collections, advanceProgress) {
+  const savedCollections = {};
   let byteCount = 0;
   for (const name of COLLECTION_NAMES) {
+    const invalidRecords = new Set();
     let partNumber = 1;
-    for (const part of iterateParts(name, collections[name])) {
+    for (const part of iterateParts(name, collections[name], invalidRecords)) {
       const bytes = encodeText(`[\n${part.join(',\n')}\n]\n`);
       byteCount += bytes.length;
       checkRestoreLimit('part size', bytes.length, MAX_RECORD_PART_BYTE_COUNT);
@@ -66,7 +77,11 @@ async function writeRecords(zipWriter, collections, advanceProgress) {
       partNumber += 1;
       await advanceProgress(part.length);
     }
+    savedCollections[name] = collections[name].filter(
+      record => !invalidRecords.has(record),
+    );
   }
+  return savedCollections;
 }
 
 async function writeReadableNotes(zipWriter, path, notes, advanceProgress) {
@@ -84,13 +99,12 @@ async function writeReadableNotes(zipWriter, path, notes, advanceProgress) {
   await zipWriter.closeEntry();
 }
 
-/** Returns how many photos were written; a missing file is left out. */
+/** Returns how many photos were written. */
 async function writePhotos(zipWriter, photoUris, readPhoto, advanceProgress) {
   let photoCount = 0;
   for (const photoUri of photoUris) {
-    const bytes = await readPhoto(photoUri);
-    if (bytes !== null) {
-      checkRestoreLimit('photo size', bytes.length, MAX_PHOTO_BYTE_COUNT);
+    const bytes = await readPhoto(photoUri).catch(() => null);
+    if (bytes !== null && bytes.length <= MAX_PHOTO_BYTE_COUNT) {
       await zipWriter.addEntry(photoUri, bytes, {isCompressed: false});
       photoCount += 1;
     }
@@ -102,6 +116,8 @@ async function writePhotos(zipWriter, photoUris, readPhoto, advanceProgress) {
 /**
  * Streams a backup of `collections` to `appendBytes`. It applies the schemas
  * and limits of readBackup, so it never completes a file that would be refused.
+ * An invalid record, or a photo that is unreadable or too large, is left out
+ * and counted, so that it cannot keep the rest from being saved.
  */
 export async function writeBackup({
   collections,
@@ -112,13 +128,8 @@ export async function writeBackup({
 }) {
   const {notes, placements} = collections;
   const photoUris = listPhotoUris(placements);
-  const counts = Object.fromEntries(
-    COLLECTION_NAMES.map(name => [name, collections[name].length]),
-  );
-  const totalCount = Object.values(counts).reduce(
-    (sum, count) => sum + count,
-    notes.length + photoUris.length,
-  );
+  const recordCount = countRecords(collections);
+  const totalCount = recordCount + notes.length + photoUris.length;
   let doneCount = 0;
   function advanceProgress(count) {
     doneCount += count;
@@ -126,23 +137,36 @@ export async function writeBackup({
   }
 
   const zipWriter = new ZipWriter(appendBytes);
-  await writeRecords(zipWriter, collections, advanceProgress);
+  const savedCollections = await writeRecords(
+    zipWriter,
+    collections,
+    advanceProgress,
+  );
   for (const [path, readableNotes] of [
     ['notes.txt', notes.filter(isActiveNote)],
     ['trash.txt', notes.filter(note => !isActiveNote(note))],
   ]) {
     await writeReadableNotes(zipWriter, path, readableNotes, advanceProgress);
   }
-  counts.photos = await writePhotos(
+  const photoCount = await writePhotos(
     zipWriter,
     photoUris,
     readPhoto,
     advanceProgress,
   );
+  const counts = Object.fromEntries([
+    ...COLLECTION_NAMES.map(name => [name, savedCollections[name].length]),
+    ['photos', photoCount],
+  ]);
   const manifest = JSON.stringify(buildManifest(createdAt, counts), null, 2);
   await zipWriter.addEntry(MANIFEST_PATH, encodeText(manifest));
   await zipWriter.closeArchive();
   checkRestoreLimit('entryCount', zipWriter.entryCount, MAX_ZIP_ENTRY_COUNT);
   checkRestoreLimit('file size', zipWriter.byteCount, MAX_FILE_BYTE_COUNT);
-  return {photoCount: counts.photos};
+  return {
+    collections: savedCollections,
+    photoCount,
+    omittedRecordCount: recordCount - countRecords(savedCollections),
+    omittedPhotoCount: photoUris.length - photoCount,
+  };
 }

@@ -4,19 +4,28 @@ import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Sprout from 'lucide-react-native/icons/sprout';
 import Users from 'lucide-react-native/icons/users';
 import {observer} from 'mobx-react';
-import {describeLastBackup} from '../../components/backup/backup_text';
+import {
+  describeLastBackup,
+  LIMIT_VALUES,
+} from '../../components/backup/backup_text';
 import {CountSection} from '../../components/backup/count_section';
 import {Headline} from '../../components/backup/headline';
 import {JobPage} from '../../components/backup/job_page';
 import {Row} from '../../components/cells/row';
 import {Section} from '../../components/cells/section';
+import {InlineBanner} from '../../components/controls/banner';
 import {Button} from '../../components/controls/button';
 import {t} from '../../i18n';
 import {selectSampleNotes} from '../../stores/backup/backup_summary';
 import {useStore} from '../../stores/context';
 import {JobScreen} from './JobScreen';
 
-function SaveResult({counts, sampleNotes}) {
+function SaveResult({
+  counts,
+  omittedPhotoCount,
+  omittedRecordCount,
+  sampleNotes,
+}) {
   const navigation = useNavigation();
   return (
     <JobPage
@@ -28,6 +37,20 @@ function SaveResult({counts, sampleNotes}) {
         message={t('backup.save.doneHint')}
         notes={sampleNotes}
       />
+      {omittedRecordCount > 0 && (
+        <InlineBanner
+          isError
+          message={t('backup.save.omittedRecords', {count: omittedRecordCount})}
+        />
+      )}
+      {omittedPhotoCount > 0 && (
+        <InlineBanner
+          message={t('backup.save.omittedPhotos', {
+            ...LIMIT_VALUES,
+            count: omittedPhotoCount,
+          })}
+        />
+      )}
       <CountSection
         title={t('backup.included')}
         footer={t('backup.save.excludedHint')}

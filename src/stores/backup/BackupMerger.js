@@ -1,6 +1,6 @@
 import {compareStructural} from 'mobx';
 import {
-  mergeGardens,
+  mergeGarden,
   mergeNotes,
   prepareMissingNote,
 } from '../../domain/backup_merge';
@@ -29,18 +29,15 @@ export class BackupMerger {
 
   constructor(rootStore) {
     this.rootStore = rootStore;
-    const {activeNotes, trashedNotes} = rootStore.noteStore;
-    this.wornOutfitIds = new Set(
-      activeNotes.concat(trashedNotes).map(note => note.outfitId),
-    );
   }
 
   /** Returns the writes, as functions to call in order. */
   listWrites({gardens, placements, places, staples, metSpecies, notes}) {
+    const noteIds = new Set(notes.map(note => note.id));
     const occupantWrites = [
       ...placements.map(placement => ({
         mayNeedTile: this.isTileTaken(placement),
-        applyWrite: () => this.mergePlacement(placement),
+        applyWrite: () => this.mergePlacement(placement, noteIds),
       })),
       ...notes.map(note => ({
         mayNeedTile: this.isTileTaken(note) || this.hasNote(note),
@@ -77,7 +74,7 @@ export class BackupMerger {
   mergeGarden(garden) {
     const {gardenStore} = this.rootStore;
     const localGarden = gardenStore.gardens.get(garden.id);
-    const mergedGarden = mergeGardens(localGarden ?? garden, garden);
+    const mergedGarden = mergeGarden(gardenStore.sortedGardens, garden);
     if (!compareStructural(mergedGarden, localGarden)) {
       gardenStore.putGarden(mergedGarden);
     }
@@ -113,14 +110,21 @@ export class BackupMerger {
     this.rootStore.fieldGuideStore.admitEntry(entry);
   }
 
-  mergePlacement(placement) {
-    const {gardenStore} = this.rootStore;
-    if (!gardenStore.placements.has(placement.id)) {
-      gardenStore.putPlacement({
-        ...placement,
-        ...gardenStore.allocateTile(placement),
-      });
+  // A note written since the backup yields its tile, which keeps a fence whole.
+  mergePlacement(placement, backupNoteIds) {
+    const {gardenStore, noteStore} = this.rootStore;
+    if (gardenStore.placements.has(placement.id)) {
+      return;
     }
+    const occupantId = gardenStore.getNoteIdAt(placement);
+    if (occupantId && !backupNoteIds.has(occupantId)) {
+      const occupant = noteStore.getNote(occupantId);
+      noteStore.admitNote({...occupant, tileX: null, tileY: null});
+    }
+    gardenStore.putPlacement({
+      ...placement,
+      ...gardenStore.allocateTile(placement),
+    });
   }
 
   mergeNote(backupNote) {
@@ -132,16 +136,26 @@ export class BackupMerger {
     }
   }
 
-  // A crown has one wearer, and the one on this phone keeps it.
+  /** Returns `crownId` if no creature outside the trash wears it, else null. */
+  claimCrown(crownId) {
+    const {decorStore} = this.rootStore;
+    if (crownId === null || decorStore.findWearer(crownId)) {
+      return null;
+    }
+    decorStore.unequipCrown(crownId);
+    return crownId;
+  }
+
   addNote(note) {
-    const isOutfitWorn = this.wornOutfitIds.has(note.outfitId);
-    this.admitNote(isOutfitWorn ? {...note, outfitId: null} : note);
+    this.admitNote({...note, outfitId: this.claimCrown(note.outfitId)});
     this.countNote(note, 'addedNotes');
   }
 
   updateNote(localNote, backupNote) {
+    const {noteStore} = this.rootStore;
     const {mergedNote, olderCopy} = mergeNotes(localNote, backupNote, {
       formatCopyTitle,
+      isOpen: noteStore.getSettledNote(localNote.id) !== localNote,
       now: Date.now(),
     });
     // The copy is queued first: it must be stored before its text is replaced.

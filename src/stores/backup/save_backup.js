@@ -1,5 +1,6 @@
 import {getEnv} from 'mobx-state-tree';
 import {getLocalDay} from '../../domain/dates';
+import {parseRecordKey} from '../../storage/record_keys';
 import {writeBackup} from '../../storage/write_backup';
 import {summarizeBackup} from './backup_summary';
 
@@ -16,6 +17,15 @@ function listCollections(rootStore) {
   };
 }
 
+/** Counts the records of `collections` that did not load and are still missing. */
+function countUnreadableRecords({unreadableKeys}, collections) {
+  return unreadableKeys
+    .map(parseRecordKey)
+    .filter(({collectionName, recordId}) =>
+      collections[collectionName]?.every(({id}) => id !== recordId),
+    ).length;
+}
+
 /** Writes a backup and hands it to the system's save dialog. */
 export async function saveBackup(rootStore, context) {
   const {documents, photos} = getEnv(rootStore);
@@ -27,7 +37,7 @@ export async function saveBackup(rootStore, context) {
     'application/zip',
   );
   try {
-    const {photoCount} = await writeBackup({
+    const backup = await writeBackup({
       collections,
       createdAt,
       readPhoto: photoUri => photos.readBytes(photoUri),
@@ -40,7 +50,13 @@ export async function saveBackup(rootStore, context) {
     }
     context.throwIfCancelled();
     rootStore.settingsStore.setValue('lastBackupAt', createdAt);
-    return summarizeBackup({createdAt, collections, photoCount});
+    return {
+      ...summarizeBackup({...backup, createdAt}),
+      omittedRecordCount:
+        backup.omittedRecordCount +
+        countUnreadableRecords(rootStore, collections),
+      omittedPhotoCount: backup.omittedPhotoCount,
+    };
   } finally {
     await file.close();
   }

@@ -3,7 +3,7 @@ import {cleanGardenName, findGardenNameError} from '../../domain/garden_names';
 import {buildGarden} from '../../domain/gardens';
 
 // Moving a large garden's notes in one task would block input for seconds.
-const CHUNK_NOTE_COUNT = 250;
+const CHUNK_NOTE_COUNT = 100;
 
 /** DecorStore's actions on whole gardens. */
 export function createGardenActions(self) {
@@ -25,7 +25,9 @@ export function createGardenActions(self) {
   }
 
   function listNoteIds(gardenId) {
-    return Array.from(getRoot(self).noteStore.notes.values())
+    const {activeNotes, trashedNotes} = getRoot(self).noteStore;
+    return activeNotes
+      .concat(trashedNotes)
       .filter(note => note.gardenId === gardenId)
       .map(note => note.id);
   }
