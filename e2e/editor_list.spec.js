@@ -1,4 +1,5 @@
 import {expect} from '@playwright/test';
+import {listAccessibilityFaults} from './accessibility';
 import {
   getCheckbox,
   getField,
@@ -130,6 +131,34 @@ test('the edited row stays in view when its space shrinks', async ({page}) => {
   await page.setViewportSize({width: 390, height: 450});
 
   await expect(getField(page, 'Item')).toBeInViewport({ratio: 1});
+});
+
+test('suggestions take no height from the rows', async ({page}) => {
+  await page.setViewportSize({width: 320, height: 568});
+  await openNewNote(page, 'List');
+  await pasteText(page, '牛乳\n牛肉\n卵\n食パン\n豆腐\n納豆\n米');
+  await expect(getRowTexts(page)).toHaveCount(7);
+  const expectedBox = await page.getByTestId('list-rows').boundingBox();
+
+  await page.keyboard.insertText('ぎゅう');
+
+  await expect(getButton(page, 'Add 牛乳')).toBeInViewport({ratio: 1});
+  expect(await page.getByTestId('list-rows').boundingBox()).toEqual(
+    expectedBox,
+  );
+});
+
+test('the Staples sheet is accessible', async ({page}) => {
+  await openNewNote(page, 'List');
+  await typeItems(page, ['milk']);
+  await selectMenuItem(page, 'Options for milk', 'Save as staple');
+
+  await getButton(page, 'Staples').click();
+
+  for (const colorScheme of ['light', 'dark']) {
+    await page.emulateMedia({colorScheme});
+    await expect.poll(() => listAccessibilityFaults(page)).toEqual([]);
+  }
 });
 
 test('confirming a conversion does not submit the item', async ({page}) => {

@@ -64,6 +64,13 @@ test.each([
   expect(parseTexts(line)).toEqual([line]);
 });
 
+test.each(['○○さんへのお土産', '・○○さんへのお土産'])(
+  'the placeholder in %j is kept',
+  line => {
+    expect(parseTexts(line)).toEqual(['○○さんへのお土産']);
+  },
+);
+
 test('a quantity after a marker is kept', () => {
   expect(parseTexts('1. 2 eggs\n- 1.5 l milk')).toEqual([
     '2 eggs',

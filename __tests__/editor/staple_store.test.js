@@ -148,6 +148,26 @@ describe('suggestions', () => {
     expect(suggestFrom(['バナナ', 'パン'], 'ばな')).toEqual(['バナナ']);
   });
 
+  test.each([
+    ['ぎゅうにゅ', '牛乳'],
+    ['たまね', '玉ねぎ'],
+    ['しょくぱ', '食パン'],
+    ['ﾌﾞﾀ', '豚こま切れ肉'],
+    ['とうふ', '木綿豆腐'],
+  ])('the reading %s finds %s', (query, expected) => {
+    const texts = [
+      '牛肉',
+      '牛乳',
+      '卵',
+      '玉ねぎ',
+      '食パン',
+      '豚こま切れ肉',
+      '木綿豆腐',
+    ];
+
+    expect(suggestFrom(texts, query)).toEqual([expected]);
+  });
+
   test('two spellings of one item are suggested once', () => {
     expect(suggestFrom(['Milk', 'milk '], 'm')).toEqual(['Milk']);
   });

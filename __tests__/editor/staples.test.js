@@ -83,6 +83,18 @@ describe('the sheet', () => {
 });
 
 describe('a list', () => {
+  /** Opens a list whose `items` have been checked off on two earlier days. */
+  async function renderThirdVisit(items) {
+    const context = await renderEditor({items});
+    const {noteId, store} = context;
+    for (const dayOfMonth of [1, 8]) {
+      jest.useFakeTimers({now: new Date(2020, 5, dayOfMonth, 12)});
+      items.forEach(text => store.stapleStore.recordCheck(text, noteId));
+      jest.useRealTimers();
+    }
+    return context;
+  }
+
   test('any row can be saved as a staple', async () => {
     const {store, user} = await renderEditor({items: ['tofu']});
 
@@ -92,17 +104,22 @@ describe('a list', () => {
   });
 
   test('an item checked off on a third day is offered as a staple', async () => {
-    const {noteId, store, user} = await renderEditor({items: ['tofu']});
-    for (const dayOfMonth of [1, 2]) {
-      jest.useFakeTimers({now: new Date(2020, 5, dayOfMonth, 12)});
-      store.stapleStore.recordCheck('tofu', noteId);
-      jest.useRealTimers();
-    }
+    const {store, user} = await renderThirdVisit(['tofu']);
 
     fireEvent.press(getCheckbox('tofu'));
     await pressButton(user, 'Save as staple');
 
     expect(getStapleTexts(store)).toEqual(['tofu']);
+  });
+
+  test('only the first offer of a visit is shown in a toast', async () => {
+    const {store} = await renderThirdVisit(['tofu', 'rice']);
+
+    fireEvent.press(getCheckbox('tofu'));
+    fireEvent.press(getCheckbox('rice'));
+
+    expect(screen.getByText('You often buy “tofu”')).toBeOnTheScreen();
+    expect(store.stapleStore.offers).toHaveLength(2);
   });
 
   test('a suggested staple replaces the typed text', async () => {

@@ -3,7 +3,8 @@ const ZERO_WIDTH_SPACE_PATTERN = /[\u200b\ufeff]/g;
 
 // A sign directly before a digit belongs to the item, as in "-18°C peas".
 const SIGN_BULLET_PATTERN = /^[-*+–—−－＊＋]+(?:\s+|$)|^[-*－＊](?![\d０-９.])/;
-const SYMBOL_BULLET_PATTERN = /^[•◦‣⁃∙·・･●○◎◆◇■▪▫▶▸►]\ufe0f?\s*/;
+// A repeated symbol is a placeholder, as in "○○さんへのお土産".
+const SYMBOL_BULLET_PATTERN = /^([•◦‣⁃∙·・･●○◎◆◇■▪▫▶▸►])(?!\1)\ufe0f?\s*/;
 
 // A digit after the punctuation makes a quantity, as in "1.5 kg" or "2、3個".
 const NUMBER_PATTERN = /^(?:[\d０-９]{1,4}[.)．）、](?![\d０-９])|[①-⑳])\s*/;

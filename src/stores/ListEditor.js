@@ -24,6 +24,7 @@ import {findExceededLimit} from '../domain/notes';
 export class ListEditor {
   /** `{itemId, isNew, wasChecked}` of the last add, for the list to show. */
   lastAddition = null;
+  hasOfferedStaple = false;
 
   constructor(store, noteId) {
     this.store = store;
@@ -222,11 +223,20 @@ export class ListEditor {
     return this.saveEdit({items}) ? item.id : null;
   }
 
-  /** Returns whether the item is now to be offered as a staple. */
+  /**
+   * Returns whether to offer the item as a staple now. That is at most once a
+   * visit, since every item of a weekly list qualifies on the same day.
+   */
   toggleRow(itemId) {
     const {text, checked} = this.itemsById.get(itemId);
     this.saveEdit({items: updateItem(this.items, itemId, {checked: !checked})});
-    return !checked && this.store.stapleStore.recordCheck(text, this.noteId);
+    const isNewOffer =
+      !checked && this.store.stapleStore.recordCheck(text, this.noteId);
+    if (!isNewOffer || this.hasOfferedStaple) {
+      return false;
+    }
+    this.hasOfferedStaple = true;
+    return true;
   }
 
   /** Takes indexes of `rowIds`, and ignores any outside it. */

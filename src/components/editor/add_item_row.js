@@ -1,32 +1,22 @@
-import {useNavigation} from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import {Keyboard, StyleSheet, View} from 'react-native';
-import {SheetManager} from 'react-native-actions-sheet';
+import {StyleSheet, View} from 'react-native';
 import {t} from '../../i18n';
 import {createStylesHook, SPACING} from '../../theme';
-import {Button} from '../controls/button';
 import {IconButton} from '../controls/icon_button';
 import {EditorInput} from '../keyboard/editor_input';
 import {useFieldTracker} from '../keyboard/FieldTracker';
+import {AddItemShortcuts} from './add_item_shortcuts';
 import {useList} from './list_context';
 import {CHECKBOX_SIZE, ROW_LEADING_WIDTH, ROW_MIN_HEIGHT} from './list_row';
 
 export function AddItemRow({autoFocus}) {
   const styles = useStyles();
-  const navigation = useNavigation();
   const tracker = useFieldTracker();
   const {listEditor} = useList();
 
   function submitDraft() {
     listEditor.submitDraft();
     tracker.mainField.focus();
-  }
-
-  function showStaples() {
-    Keyboard.dismiss();
-    SheetManager.show('staples', {
-      payload: {listEditor, onEdit: () => navigation.navigate('Staples')},
-    });
   }
 
   return (
@@ -52,13 +42,7 @@ export function AddItemRow({autoFocus}) {
         onChangeText={text => listEditor.setDraftText(text)}
         onSubmit={submitDraft}
       />
-      <Button
-        label={t('editor.staples.title')}
-        variant="plain"
-        isCompact
-        style={styles.staplesButton}
-        onPress={showStaples}
-      />
+      <AddItemShortcuts />
     </View>
   );
 }
@@ -68,7 +52,6 @@ const useStyles = createStylesHook(colors => ({
     minHeight: ROW_MIN_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingRight: SPACING.lg,
     // The border covers that of the last row, and is the edge rows scroll under.
     marginTop: -StyleSheet.hairlineWidth,
     borderTopWidth: StyleSheet.hairlineWidth,
@@ -81,5 +64,4 @@ const useStyles = createStylesHook(colors => ({
   },
   field: {flex: 1, marginRight: SPACING.sm},
   input: {maxHeight: 2 * ROW_MIN_HEIGHT, paddingVertical: SPACING.lg},
-  staplesButton: {maxWidth: '45%', backgroundColor: colors.card},
 }));

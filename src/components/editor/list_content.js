@@ -15,7 +15,6 @@ import {ListRow} from './list_row';
 import {formatItemMessage} from './messages';
 import {RowFocus} from './RowFocus';
 import {RowScroller} from './RowScroller';
-import {SuggestionStrip} from './suggestion_strip';
 import {TitleField} from './title_field';
 
 const DRAG_ACTIVATION_DISTANCE = 10;
@@ -130,7 +129,6 @@ export const ListContent = memo(function ListContent({listEditor, autoFocus}) {
     <ListContext value={list}>
       <RowList />
       <AddItemRow autoFocus={autoFocus} />
-      <SuggestionStrip />
       <ListFooter />
       <KeyboardSpacer />
     </ListContext>

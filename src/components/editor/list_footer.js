@@ -2,7 +2,7 @@ import {observer} from 'mobx-react';
 import {StyleSheet, View} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 import {t} from '../../i18n';
-import {SPACING} from '../../theme';
+import {MIN_TOUCH_SIZE, SPACING} from '../../theme';
 import {AppText} from '../controls/app_text';
 import {Button} from '../controls/button';
 import {useList} from './list_context';
@@ -26,6 +26,7 @@ export const ListFooter = observer(function ListFooter() {
       {checkedCount > 0 ? (
         <Button
           label={t('editor.list.clearCount', {count: checkedCount})}
+          isCompact
           onPress={clearCheckedRows}
         />
       ) : (
@@ -41,12 +42,11 @@ export const ListFooter = observer(function ListFooter() {
 
 const styles = StyleSheet.create({
   footer: {
-    minHeight: 70,
+    minHeight: MIN_TOUCH_SIZE + SPACING.sm,
     justifyContent: 'center',
     marginTop: 'auto',
     paddingHorizontal: SPACING.xl,
-    paddingTop: SPACING.sm,
-    paddingBottom: SPACING.md,
+    paddingBottom: SPACING.sm,
   },
   status: {textAlign: 'center'},
 });

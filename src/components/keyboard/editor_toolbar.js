@@ -4,7 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStylesHook, SPACING} from '../../theme';
 import {CursorStick} from './cursor_stick';
 
-export const TOOLBAR_HEIGHT = 60;
+export const TOOLBAR_HEIGHT = 52;
 
 /** The editor's bottom bar, which rides on the keyboard. */
 export function EditorToolbar({leading, trailing}) {
