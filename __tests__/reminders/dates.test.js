@@ -112,6 +112,25 @@ describeInTimeZones(() => {
     expect(weekend?.dateStart).toBe(expected);
   });
 
+  test.each([
+    ['2027-06-05 10:00', '2027-06-05 10:00', '2027-06-12 10:00'],
+    ['2027-06-05 10:00', '2027-06-19 08:00', '2027-06-19 10:00'],
+    ['2027-03-13 10:00', '2027-04-05 12:00', '2027-04-10 10:00'],
+  ])(
+    'a reminder of %s, seen on %s, has a preset for %s',
+    (remindAt, now, expected) => {
+      const presets = listTimePresets(
+        parseInstant(now),
+        parseInstant(remindAt),
+      );
+
+      expect(presets).toContainEqual({
+        name: 'sameWeekday',
+        instant: parseInstant(expected),
+      });
+    },
+  );
+
   test('the evening preset is gone once the evening has started', () => {
     const presets = listTimePresets(parseInstant('2027-06-01 18:00'));
 

@@ -72,6 +72,17 @@ test('a location that cannot be found says what to do', async () => {
   expect(screen.getByText(/Your location couldn’t be found/)).toBeOnTheScreen();
 });
 
+test('saving before the fix arrives does not ask for coordinates', async () => {
+  const {location, user} = await renderNewPlace();
+  location.getCurrentPosition = () => new Promise(() => {});
+  await pressAndSettle(user, 'Use current location');
+
+  await pressAndSettle(user, 'Save');
+
+  expect(screen.getByText(/^Finding your location/)).toBeOnTheScreen();
+  expect(screen.queryByText(/^Enter coordinates/)).not.toBeOnTheScreen();
+});
+
 test('a late fix does not replace typed coordinates', async () => {
   const {location, user} = await renderNewPlace();
   let resolvePosition;

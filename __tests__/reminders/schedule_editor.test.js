@@ -92,6 +92,28 @@ test('a past time is refused with a message', async () => {
   expect(getNote().remindAt).toBeNull();
 });
 
+test('a time is not said to replace a 09:00 that has passed', async () => {
+  const {user} = await renderEditor({
+    fields: {dateStart: '2027-06-03', remindsOnStartDay: true},
+  });
+
+  await pressAndSettle(user, 'Add time');
+
+  expect(screen.queryByText(/This replaces/)).not.toBeOnTheScreen();
+});
+
+test('last week’s reminder is set again from a preset', async () => {
+  const {getNote, user} = await renderEditor({
+    fields: {remindAt: parseInstant('2027-06-05 10:00')},
+  });
+
+  await pressAndSettle(user, /^Time reminder:/);
+  await user.press(screen.getByRole('radio', {name: 'Again on Sat 10:00 AM'}));
+  await closeSheetWith(user, 'Save');
+
+  expect(getNote().remindAt).toBe(parseInstant('2027-06-12 10:00'));
+});
+
 test('a preset sets the day and the time', async () => {
   const {user} = await renderEditor();
 

@@ -4,6 +4,7 @@ import {
   getDayDifference,
   getLocalDay,
   getLocalInstant,
+  getLocalTime,
   getWeekday,
 } from './dates.js';
 import {isActiveNote} from './notes.js';
@@ -89,7 +90,21 @@ export function listDatePresets(today) {
   ].filter(preset => preset.dateStart >= today);
 }
 
-export function listTimePresets(now) {
+/** Returns the first instant after `now` with the weekday and time of `instant`. */
+function getNextWeeklyInstant(instant, now) {
+  const day = getLocalDay(instant);
+  const elapsedWeekCount = Math.floor(
+    getDayDifference(day, getLocalDay(now)) / DAYS_PER_WEEK,
+  );
+  return [elapsedWeekCount, elapsedWeekCount + 1]
+    .map(weekCount => addDays(day, weekCount * DAYS_PER_WEEK))
+    .map(nextDay => getLocalInstant(nextDay, getLocalTime(instant)))
+    .find(nextInstant => nextInstant > now);
+}
+
+/** A `remindAt` that has passed adds a preset on its weekday and time. */
+export function listTimePresets(now, remindAt = null) {
+  const hasPassed = remindAt !== null && remindAt <= now;
   const today = getLocalDay(now);
   return [
     {
@@ -100,6 +115,10 @@ export function listTimePresets(now) {
     {
       name: 'morning',
       instant: getLocalInstant(addDays(today, 1), START_DAY_REMINDER_TIME),
+    },
+    {
+      name: 'sameWeekday',
+      instant: hasPassed ? getNextWeeklyInstant(remindAt, now) : null,
     },
   ].filter(preset => preset.instant > now);
 }

@@ -76,6 +76,12 @@ export function formatTime(time) {
   return moment.utc(time, 'HH:mm').format('LT');
 }
 
+/** Returns "Sat 5:30 PM". */
+export function formatWeekdayTime(instant) {
+  const weekday = applyFormat(getLocalDay(instant), 'weekday');
+  return `${weekday} ${moment(instant).format('LT')}`;
+}
+
 /** Returns "Today 5:30 PM" or "Sat, Apr 3 5:30 PM". */
 export function formatDateTime(instant) {
   const day = formatRelativeDay(getLocalDay(instant));

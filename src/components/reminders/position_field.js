@@ -9,6 +9,15 @@ import {AppText} from '../controls/app_text';
 import {Button} from '../controls/button';
 import {TextField} from '../controls/text_field';
 
+function getCaption(status, position) {
+  if (status === 'locating') {
+    return t('reminders.place.locating');
+  }
+  return position
+    ? t('reminders.place.found', {coordinates: formatCoordinates(position)})
+    : t('reminders.place.positionHint');
+}
+
 /**
  * Takes coordinates or a map link, or fills in the current location, and calls
  * `onChange({text, isCurrentLocation})`. `position` is what `text` parses to.
@@ -56,6 +65,12 @@ export function PositionField({
     onChange({text: newText, isCurrentLocation: false});
   }
 
+  const errorsByStatus = {
+    idle: error,
+    locating: null,
+    failed: t('reminders.place.errors.noFix'),
+  };
+
   return (
     <View style={styles.field}>
       <TextField
@@ -66,15 +81,11 @@ export function PositionField({
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="done"
-        error={status === 'failed' ? t('reminders.place.errors.noFix') : error}
+        error={errorsByStatus[status]}
         onChangeText={changeText}
       />
       <AppText variant="caption" color={position ? 'success' : 'textMuted'}>
-        {position
-          ? t('reminders.place.found', {
-              coordinates: formatCoordinates(position),
-            })
-          : t('reminders.place.positionHint')}
+        {getCaption(status, position)}
       </AppText>
       <Button
         label={t('reminders.place.useCurrent')}

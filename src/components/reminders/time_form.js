@@ -6,12 +6,13 @@ import {
   getToday,
 } from '../../domain/dates';
 import {
+  hasUpcomingReminder,
   listTimePresets,
   START_DAY_REMINDER_TIME,
   suggestReminderInstant,
 } from '../../domain/schedule';
 import {t} from '../../i18n';
-import {formatTime} from '../../i18n/dates';
+import {formatTime, formatWeekdayTime} from '../../i18n/dates';
 import {useStore} from '../../stores/context';
 import {AppText} from '../controls/app_text';
 import {Chip} from '../controls/chip';
@@ -23,13 +24,19 @@ import {NotificationStatus} from './permission_banner';
 export function TimeForm({noteId, onDone}) {
   const {noteStore, reminderStore} = useStore();
   const [initialNote] = useState(() => noteStore.getNote(noteId));
-  const [presets] = useState(() => listTimePresets(Date.now()));
+  const [presets] = useState(() =>
+    listTimePresets(Date.now(), initialNote.remindAt),
+  );
   const [remindAt, setRemindAt] = useState(() =>
     suggestReminderInstant(initialNote, Date.now()),
   );
   const [failure, setFailure] = useState(null);
   const day = getLocalDay(remindAt);
   const time = getLocalTime(remindAt);
+  const replacesStartDayReminder = hasUpcomingReminder(
+    {...initialNote, remindAt: null},
+    Date.now(),
+  );
 
   function selectInstant(instant) {
     setRemindAt(instant);
@@ -56,7 +63,9 @@ export function TimeForm({noteId, onDone}) {
           <Chip
             key={name}
             role="radio"
-            label={t(`reminders.time.presets.${name}`)}
+            label={t(`reminders.time.presets.${name}`, {
+              time: formatWeekdayTime(instant),
+            })}
             isSelected={instant === remindAt}
             onPress={() => selectInstant(instant)}
           />
@@ -75,7 +84,7 @@ export function TimeForm({noteId, onDone}) {
           onChange={newTime => selectInstant(getLocalInstant(day, newTime))}
         />
       </FieldRow>
-      {initialNote.remindsOnStartDay && (
+      {replacesStartDayReminder && (
         <AppText variant="caption" color="textMuted">
           {t('reminders.time.replacesMorning', {
             time: formatTime(START_DAY_REMINDER_TIME),

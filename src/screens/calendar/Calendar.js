@@ -171,7 +171,11 @@ const styles = StyleSheet.create({
   fill: {flex: 1},
   content: {paddingBottom: BUTTON_CLEARANCE},
   dayHeading: {paddingHorizontal: SPACING.lg, paddingTop: SPACING.md},
-  warning: {marginHorizontal: SPACING.lg, marginTop: SPACING.sm},
+  warning: {
+    marginLeft: SPACING.lg,
+    marginRight: BUTTON_CLEARANCE,
+    marginTop: SPACING.sm,
+  },
   empty: {
     flexDirection: 'row',
     alignItems: 'center',
