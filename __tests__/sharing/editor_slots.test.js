@@ -1,4 +1,5 @@
 import {act, cleanup, screen} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 import {buildCard} from '../../src/domain/shared_content';
 import {buildTestNote} from '../../test/builders';
 import {
@@ -110,7 +111,7 @@ describe('the family list', () => {
     await pressButton(user, 'Check for requests');
 
     expect(screen.getByRole('checkbox', {name: /Milk/})).not.toBeChecked();
-    expect(screen.getByText('1 new request added')).toBeOnTheScreen();
+    expect(screen.getByText('1 new request')).toBeOnTheScreen();
   });
 
   test('requests arrive with their names when the list is opened', async () => {
@@ -135,6 +136,28 @@ describe('the family list', () => {
 
     expect(screen.queryByText('Family list')).toBeNull();
     expect(screen.getByRole('checkbox', {name: 'Rice'})).toBeOnTheScreen();
+  });
+
+  test('a linked list announces that it is offline', async () => {
+    const {user} = await renderLinkedList();
+    AccessibilityInfo.announceForAccessibility.mockClear();
+    network.server.failure = 'offline';
+
+    await openCreature(user, 'Groceries');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      "You're offline",
+    );
+  });
+
+  test('an expired link leads to a new one', async () => {
+    const {user} = await renderLinkedList();
+    network.server.failure = '410';
+    await openCreature(user, 'Groceries');
+
+    await pressButton(user, /The link has expired/);
+
+    expect(screen.getByRole('button', {name: 'Create link'})).toBeOnTheScreen();
   });
 
   test('a linked list stays editable offline', async () => {

@@ -28,9 +28,13 @@ function requestItems(itemsText) {
   return submitDraft(relative, gardenId, {name: 'Ben', itemsText});
 }
 
-async function refreshItemTexts() {
+async function refreshItems() {
   await owner.sharingStore.refreshGarden(gardenId);
-  return owner.noteStore.getNote(noteId).items.map(item => item.text);
+  return owner.noteStore.getNote(noteId).items;
+}
+
+async function refreshItemTexts() {
+  return (await refreshItems()).map(item => item.text);
 }
 
 function clearList() {
@@ -75,6 +79,57 @@ test('a request arrives marked with who asked', async () => {
     checked: false,
     requestedBy: 'Ben',
   });
+});
+
+test('a request for a checked item unchecks it under the new name', async () => {
+  await linkList([{text: 'Milk', checked: true, requestedBy: 'Aki'}]);
+
+  await requestItems('ｍｉｌｋ');
+
+  expect(await refreshItems()).toMatchObject([
+    {text: 'Milk', checked: false, requestedBy: 'Ben'},
+  ]);
+});
+
+test('requests for one item share a row that names each person once', async () => {
+  await linkList([{text: 'Milk', requestedBy: 'Aki'}]);
+
+  await requestItems('Milk');
+  await requestItems('Milk');
+
+  expect(await refreshItems()).toMatchObject([{requestedBy: 'Aki, Ben'}]);
+});
+
+test('a request arrives above the checked items that end the list', async () => {
+  await linkList(['Rice', {text: 'Tea', checked: true}]);
+
+  await requestItems('Milk');
+
+  expect(await refreshItemTexts()).toEqual(['Rice', 'Milk', 'Tea']);
+});
+
+test('two weeks of daily requests and shopping leave one row per item', async () => {
+  await linkList([]);
+
+  for (let dayIndex = 0; dayIndex < 14; dayIndex += 1) {
+    network.server.clockOffsetMs = dayIndex * 24 * 60 * 60 * 1000;
+    await requestItems('Milk\nEggs\nBread\nTofu');
+    const items = await refreshItems();
+    expect(items.map(item => item.checked)).toEqual(Array(4).fill(false));
+    owner.noteStore.editNote(noteId, {
+      items: items.map(item => ({...item, checked: true})),
+    });
+    owner = await restartStore(owner);
+  }
+});
+
+test('stopping imports the requests sent since the last refresh', async () => {
+  await linkList();
+  await requestItems('Milk');
+
+  await owner.sharingStore.deleteFamilyGarden(gardenId);
+
+  expect(await refreshItemTexts()).toEqual(['Rice', 'Milk']);
 });
 
 test('a later request does not hide an earlier one', async () => {

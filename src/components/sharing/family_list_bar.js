@@ -16,18 +16,17 @@ import {showFamilyListSheet} from './use_family_list_actions';
 import {useGardenSync} from './use_garden_sync';
 import {useRequest} from './use_request';
 
-function describeStatus(noteId, garden, sharingStore) {
+/** Returns why requests cannot arrive, or null. */
+function describeProblem(noteId, garden, sharingStore) {
   const count = sharingStore.listPendingRequests(noteId).length;
   if (count > 0) {
     return t('sharing.family.waiting', {count});
   }
   if (sharingStore.isClosed(garden)) {
-    return getErrorTitle('gone');
+    return t('sharing.family.expired');
   }
   const error = sharingStore.syncErrors.get(garden.id);
-  return error
-    ? getErrorTitle(error.code)
-    : describeCountdown(garden, sharingStore);
+  return error ? getErrorTitle(error.code) : null;
 }
 
 const LinkedBar = observer(function LinkedBar({noteId, garden}) {
@@ -36,13 +35,15 @@ const LinkedBar = observer(function LinkedBar({noteId, garden}) {
   const {isBusy, runRequest} = useRequest();
   useGardenSync(garden.id);
 
-  // Arrivals go to the end of the list, which may be out of view.
+  // The items that arrive may be out of view.
   const importedCount =
     sharingStore.familyLists.get(noteId).importedItemIds.length;
   const [initialCount] = useState(importedCount);
   const count = importedCount - initialCount;
   const arrivalText = count > 0 ? t('sharing.family.arrived', {count}) : null;
+  const problemText = describeProblem(noteId, garden, sharingStore);
   useAnnouncement(arrivalText);
+  useAnnouncement(problemText);
 
   const isFinished =
     garden.isGone && sharingStore.listPendingRequests(noteId).length === 0;
@@ -51,7 +52,7 @@ const LinkedBar = observer(function LinkedBar({noteId, garden}) {
       <Row
         icon={Users}
         title={arrivalText ?? t('sharing.types.family')}
-        subtitle={describeStatus(noteId, garden, sharingStore)}
+        subtitle={problemText ?? describeCountdown(garden, sharingStore)}
         onPress={() => showFamilyListSheet(noteId)}
         trailing={
           isFinished ? (

@@ -1,9 +1,6 @@
 import {flow, getEnv, getRoot, isAlive, types} from 'mobx-state-tree';
 import {getToday} from '../../domain/dates';
-import {
-  listFittingRequests,
-  listPendingRequests,
-} from '../../domain/family_lists';
+import {importRequests, listPendingRequests} from '../../domain/family_lists';
 import {
   endVisit,
   getNoteLabel,
@@ -80,28 +77,28 @@ export const FamilyLists = types
       if (!isActiveNote(note)) {
         return;
       }
-      const requests = listFittingRequests(
-        self.listPendingRequests(note.id),
+      const {items, importedIds} = importRequests(
         note,
+        self.listPendingRequests(note.id),
+        getEnv(self).generateId,
       );
-      if (requests.length === 0) {
+      if (importedIds.length === 0) {
         return;
       }
-      const newItems = requests.map(({text, requestedBy}) => ({
-        id: getEnv(self).generateId(),
-        text,
-        checked: false,
-        requestedBy,
-      }));
-      noteStore.editNote(note.id, {items: [...note.items, ...newItems]});
+      noteStore.editNote(note.id, {items});
       self.familyLists.set(note.id, {
         ...familyList,
-        importedItemIds: [
-          ...familyList.importedItemIds,
-          ...requests.map(request => request.id),
-        ],
+        importedItemIds: [...familyList.importedItemIds, ...importedIds],
       });
     },
+
+    /** Imports the requests sent since the last refresh, then deletes. */
+    deleteFamilyGarden: flow(function* (gardenId) {
+      yield self.refreshGarden(gardenId);
+      if (isAlive(self)) {
+        yield self.deleteGarden(gardenId);
+      }
+    }),
 
     unlinkFamilyList(gardenId) {
       const familyList = self.findFamilyList(gardenId);

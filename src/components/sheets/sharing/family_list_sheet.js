@@ -20,7 +20,7 @@ function OpenLink({garden}) {
 
   async function stopAsking() {
     if (await confirmDeletion(dialogs, 'stopFamily')) {
-      await runRequest(() => sharingStore.deleteGarden(garden.id));
+      await runRequest(() => sharingStore.deleteFamilyGarden(garden.id));
     }
   }
 
