@@ -4,7 +4,6 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import Share from 'lucide-react-native/icons/share';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import {t} from '../../i18n';
 import {useServices, useStore} from '../../stores/context';
 import {RADIUS, SPACING} from '../../theme';
@@ -16,6 +15,20 @@ import {useLoadedValue, useRequest} from './use_request';
 
 const QR_CODE_SIZE = 220;
 const QUIET_ZONE_SIZE = 22;
+
+function LinkCode({url}) {
+  // Required on use: on a phone it loads a CSS parser, which would slow app start.
+  const QRCode = require('react-native-qrcode-svg').default;
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('sharing.link.qrCodeLabel')}
+      style={styles.code}>
+      <QRCode value={url} size={QR_CODE_SIZE} quietZone={QUIET_ZONE_SIZE} />
+    </View>
+  );
+}
 
 /** The ways to pass `url` on: the share sheet, the clipboard and a QR code. */
 export function LinkActions({url}) {
@@ -33,13 +46,7 @@ export function LinkActions({url}) {
   return (
     <View style={styles.actions}>
       {isCodeShown ? (
-        <View
-          accessible
-          role="img"
-          aria-label={t('sharing.link.qrCodeLabel')}
-          style={styles.code}>
-          <QRCode value={url} size={QR_CODE_SIZE} quietZone={QUIET_ZONE_SIZE} />
-        </View>
+        <LinkCode url={url} />
       ) : (
         <Button
           label={t('sharing.link.share')}
