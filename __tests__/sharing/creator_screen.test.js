@@ -118,6 +118,15 @@ test('results can be kept as a note', async () => {
   ]);
 });
 
+test('keeping the same results twice makes one note', async () => {
+  const {store, user} = await renderCreator(network, {drafts: VOTES});
+
+  await pressButton(user, 'Keep results as a note');
+  await pressButton(user, 'Keep results as a note');
+
+  expect(store.noteStore.activeNotes).toHaveLength(1);
+});
+
 test('deleting the garden closes it for its invitees', async () => {
   const {url, user} = await renderCreator(network);
 
@@ -128,16 +137,33 @@ test('deleting the garden closes it for its invitees', async () => {
   await expect(network.joinGarden(url)).rejects.toMatchObject({code: 'gone'});
 });
 
-test('a closed garden still offers to keep its last results', async () => {
-  const {gardenId, store} = await renderCreator(network, {drafts: VOTES});
-  network.server.failure = '410';
+describe('a closed garden with results', () => {
+  async function renderClosedGarden() {
+    const context = await renderCreator(network, {drafts: VOTES});
+    network.server.failure = '410';
+    await act(() => context.store.sharingStore.refreshGarden(context.gardenId));
+    return context;
+  }
 
-  await act(() => store.sharingStore.refreshGarden(gardenId));
+  test('offers to keep them from its banner', async () => {
+    const {store, user} = await renderClosedGarden();
+    expect(screen.getByText('This garden has closed.')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', {name: 'Remove'})).toBeNull();
 
-  expect(screen.getByText('This garden has closed.')).toBeOnTheScreen();
-  expect(
-    screen.getByRole('button', {name: 'Keep results as a note'}),
-  ).toBeEnabled();
+    await user.press(
+      screen.getAllByRole('button', {name: 'Keep results as a note'})[0],
+    );
+
+    expect(store.noteStore.activeNotes).toHaveLength(1);
+  });
+
+  test('warns that erasing them is final', async () => {
+    const {user} = await renderClosedGarden();
+
+    await selectMenuItem(user, 'Garden options', 'Erase these results');
+
+    expect(screen.getByText(/can’t be fetched again/)).toBeOnTheScreen();
+  });
 });
 
 test('the tab lists a garden with its answer count and countdown', async () => {

@@ -11,8 +11,9 @@ import {useGardenActions} from './use_garden_actions';
 /** Says that `garden` is closed, unreachable or full, with the way forward. */
 export const StatusBanner = observer(function StatusBanner({garden}) {
   const {sharingStore} = useStore();
-  const {enlargeActions, deleteAction} = useGardenActions(garden);
+  const {enlargeActions, keepActions, deleteAction} = useGardenActions(garden);
   const [enlargeAction] = enlargeActions;
+  const [keepAction] = keepActions;
   const error = sharingStore.syncErrors.get(garden.id);
 
   if (sharingStore.isClosed(garden)) {
@@ -20,8 +21,8 @@ export const StatusBanner = observer(function StatusBanner({garden}) {
       <Banner
         icon={DoorClosed}
         message={getErrorTitle('gone')}
-        actionLabel={t('sharing.confirm.remove.action')}
-        onAction={deleteAction.onPress}
+        actionLabel={keepAction?.title ?? t('sharing.confirm.remove.action')}
+        onAction={(keepAction ?? deleteAction).onPress}
       />
     );
   }

@@ -18,7 +18,7 @@ export function confirmDeletion(dialogs, name) {
 
 /** Returns the MenuActions of `garden`, by group. Call it in an observer. */
 export function useGardenActions(garden) {
-  const {sharingStore, toastStore} = useStore();
+  const {noteStore, sharingStore, toastStore} = useStore();
   const {dialogs, generateId} = useServices();
   const openNote = useOpenNote();
   const answers = sharingStore.listAnswers(garden.id);
@@ -65,11 +65,16 @@ export function useGardenActions(garden) {
       toastStore.showToast({message: t('sharing.results.tooLong')});
       return;
     }
-    sharingStore.addNote(note);
+    const keptNote = noteStore.activeNotes.find(
+      ({title, body}) => title === note.title && body === note.body,
+    );
+    if (!keptNote) {
+      sharingStore.addNote(note);
+    }
     toastStore.showToast({
       message: t('sharing.saved'),
       actionLabel: t('sharing.openNote'),
-      onAction: () => openNote(note.id),
+      onAction: () => openNote((keptNote ?? note).id),
     });
   }
 
@@ -83,6 +88,9 @@ export function useGardenActions(garden) {
         : [],
     deleteAction: canManage
       ? buildDeleteAction('delete', sharingStore.deleteGarden)
-      : buildDeleteAction('remove', sharingStore.removeGarden),
+      : buildDeleteAction(
+          answers.length > 0 ? 'removeResults' : 'remove',
+          sharingStore.removeGarden,
+        ),
   };
 }
