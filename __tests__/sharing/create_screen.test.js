@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {addDays, getToday} from '../../src/domain/dates';
 import {formatDay} from '../../src/i18n/dates';
 import {
@@ -119,6 +119,34 @@ test('notes stay private when the creator backs out of the review', async () => 
   await submitQuestion(user);
 
   expect(getFirstCreature(store).note).toBeUndefined();
+});
+
+test('a note that is added after the review stays private', async () => {
+  const {store, user} = await renderCreationForm(network, {
+    notes: [{title: 'Picnic'}],
+  });
+  const {sharingStore} = store;
+  await startNoteReview(user);
+  await pressButton(user, 'Share this note');
+
+  act(() => sharingStore.addNote({id: 'diary', kind: 'text', title: 'Diary'}));
+  await submitQuestion(user);
+
+  const {creatures} = sharingStore.getLayout(sharingStore.sortedGardens[0].id);
+  expect(creatures).toHaveLength(2);
+  expect(creatures.flatMap(({note}) => note?.title ?? [])).toEqual(['Picnic']);
+});
+
+test('a date pick offers only the days that are left on its calendar', async () => {
+  const {store, user} = await renderCreationForm(network);
+  await pressButton(user, 'Clear all days');
+
+  await user.press(screen.getAllByRole('button', {name: /Left out/})[2]);
+  await submitQuestion(user);
+
+  expect(store.sharingStore.sortedGardens[0].survey.days).toEqual([
+    addDays(getToday(), 3),
+  ]);
 });
 
 test('too much content is refused before any request', async () => {

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 import {HOME_GARDEN_ID} from '../../src/domain/gardens';
 import {parseShareLink} from '../../src/domain/share_link';
 import {changeText, openTab, pressButton} from '../../test/render_app';
@@ -30,7 +31,10 @@ async function renderLayout({areNotesReadable}) {
     ],
   });
   const {url} = await network.createGarden(
-    {sourceGardenId: HOME_GARDEN_ID, areNotesReadable},
+    {
+      sourceGardenId: HOME_GARDEN_ID,
+      readableNoteIds: areNotesReadable ? creator.noteIds : [],
+    },
     creator,
   );
   const context = await renderLink(network, url);
@@ -64,6 +68,18 @@ test('an answer typed before going offline can be sent afterwards', async () => 
   await pressButton(user, 'Send answer');
 
   expect(await getAnswers()).toMatchObject([{name: 'Aki', text: 'Peanuts'}]);
+});
+
+test('going offline is announced', async () => {
+  const {user} = await renderInvitee();
+  AccessibilityInfo.announceForAccessibility.mockClear();
+  network.server.failure = 'offline';
+
+  await sendVote(user, 'Zoo');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    "You're offline",
+  );
 });
 
 test('a sent answer can be changed', async () => {

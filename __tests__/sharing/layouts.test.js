@@ -32,7 +32,10 @@ async function uploadLayout({notes = [NOTE], areNotesReadable}) {
     photoUri: 'photos/family.jpg',
   });
   const {gardenId, url} = await network.createGarden(
-    {sourceGardenId: HOME_GARDEN_ID, areNotesReadable},
+    {
+      sourceGardenId: HOME_GARDEN_ID,
+      readableNoteIds: areNotesReadable ? creator.noteIds : [],
+    },
     creator,
   );
   return new Cipher(network.sodium).decryptContent(

@@ -1,8 +1,12 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {parseShareLink} from '../../src/domain/share_link';
 import {changeText, openTab, pressButton} from '../../test/render_app';
 import {createNetwork} from '../../test/sharing/network';
-import {renderLink, renderPhone} from '../../test/sharing/screens';
+import {
+  renderCreationForm,
+  renderLink,
+  renderPhone,
+} from '../../test/sharing/screens';
 
 let network;
 let url;
@@ -103,4 +107,29 @@ test('a link opened offline can be tried again', async () => {
   await pressButton(user, 'Try again');
 
   expect(await findQuestion()).toBeOnTheScreen();
+});
+
+test('a link leaves a half-filled form to go back to', async () => {
+  const {services, store, user} = await renderCreationForm(network);
+  changeText('Question', 'Which day?');
+  await act(async () => services.links.emitUrl(url));
+  await findQuestion();
+
+  await pressButton(user, 'Back');
+  await pressButton(user, 'Create garden');
+
+  expect(store.sharingStore.sortedGardens[0].survey.question).toBe(
+    'Which day?',
+  );
+});
+
+test('a link closes the open sheet', async () => {
+  const {services, user} = await renderPhone(network);
+  await openTab(user, 'Shared');
+  await pressButton(user, 'Paste a link');
+
+  await act(async () => services.links.emitUrl(url));
+
+  await findQuestion();
+  await waitFor(() => expect(screen.queryByLabelText('Link')).toBeNull());
 });

@@ -8,6 +8,7 @@ function parseFields({optionsText = 'Zoo\nMuseum', ...fields}) {
     startDay: '2027-07-01',
     endDay: '2027-07-07',
     dayFilter: 'all',
+    excludedDays: [],
     ...fields,
   });
 }

@@ -8,8 +8,14 @@ import {Keyring} from './Keyring';
 import {SharingError} from './SharingError';
 
 /** @param {import('./client').Schemas['Garden']} garden */
-function getGardenStatus({id, capacity, expiresAt, isFull}) {
-  return {id, capacity, expiresAt: Date.parse(expiresAt), isFull};
+function getGardenStatus({id, capacity, expiresAt, isFull, ciphertext}) {
+  return {
+    id,
+    capacity,
+    expiresAt: Date.parse(expiresAt),
+    isFull,
+    ciphertextLength: ciphertext.length,
+  };
 }
 
 function parseContent(schema, json) {

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import {getPublicAppearance} from './appearance.js';
+import {addDays} from './dates.js';
 import {buildLineSchema, buildTextSchema} from './form_schemas.js';
 import {hashString} from './hash.js';
 import {parseListItems} from './list_items.js';
@@ -13,7 +14,7 @@ const MAX_NAME_LENGTH = 40;
 const MAX_COMMENT_LENGTH = 300;
 const MAX_NOTE_LENGTH = 1000;
 
-const MAX_CHOICE_NOTE_COUNT = 30;
+const MAX_APPEARANCE_CHOICE_COUNT = 30;
 
 /** A day's marks, in the order in which taps go through them. */
 export const DAY_MARKS = ['yes', 'maybe', 'no'];
@@ -101,6 +102,20 @@ export function getNextMark(mark) {
   return DAY_MARKS[(DAY_MARKS.indexOf(mark) + 1) % DAY_MARKS.length];
 }
 
+/** Returns `{startDay, endDay}` for each run of consecutive days with `mark`. */
+export function listMarkedRanges(days, marks, mark) {
+  const ranges = [];
+  for (const day of days.filter((_, index) => marks[index] === mark)) {
+    const lastRange = ranges.at(-1);
+    if (lastRange && addDays(lastRange.endDay, 1) === day) {
+      lastRange.endDay = day;
+    } else {
+      ranges.push({startDay: day, endDay: day});
+    }
+  }
+  return ranges;
+}
+
 /** Returns the look of a creature that belongs to no note. */
 export function buildGuestAppearance(seed) {
   return {
@@ -115,14 +130,32 @@ export function getAppearanceId({species, stage, palette, outfitId}) {
   return [species, stage, palette, outfitId].join(':');
 }
 
-/** Returns `firstAppearance`, then the different looks of the first `notes`. */
-export function listAppearanceChoices(firstAppearance, notes) {
-  const appearances = [
-    firstAppearance,
-    ...notes.slice(0, MAX_CHOICE_NOTE_COUNT).map(getPublicAppearance),
-  ];
+/** Returns `appearances` without repeats, in order. */
+export function listUniqueAppearances(appearances) {
   const appearancesById = new Map(
     appearances.map(appearance => [getAppearanceId(appearance), appearance]),
   );
   return Array.from(appearancesById.values());
+}
+
+/**
+ * Returns `firstAppearance`, then one of `notes` for each outfit and species,
+ * however old it is, then the leading `notes`.
+ */
+export function listAppearanceChoices(firstAppearance, notes) {
+  const notesByTrait = new Map();
+  for (const note of notes) {
+    const trait = note.outfitId ?? note.species;
+    if (note.stage !== 'egg' && !notesByTrait.has(trait)) {
+      notesByTrait.set(trait, note);
+    }
+  }
+  const choiceNotes = [
+    ...notesByTrait.values(),
+    ...notes.slice(0, MAX_APPEARANCE_CHOICE_COUNT),
+  ];
+  return listUniqueAppearances([
+    firstAppearance,
+    ...choiceNotes.map(getPublicAppearance),
+  ]).slice(0, MAX_APPEARANCE_CHOICE_COUNT);
 }

@@ -114,13 +114,19 @@ export function buildCard(note) {
   return {note: buildNoteSnapshot(note), appearance: getAppearance(note)};
 }
 
-/** Returns what invitees see of `garden`, its `notes` and its `placements`. */
-export function buildLayout({garden, notes, placements, areNotesReadable}) {
+/**
+ * Returns what invitees see of `garden`, its `notes` and its `placements`. Only
+ * the notes in `readableNoteIds` include their content.
+ */
+export function buildLayout({garden, notes, placements, readableNoteIds}) {
+  const readableIds = new Set(readableNoteIds);
   return {
     widthTiles: garden.widthTiles,
     heightTiles: garden.heightTiles,
-    creatures: notes.map(
-      areNotesReadable ? buildReadableCreature : buildPrivateCreature,
+    creatures: notes.map(note =>
+      readableIds.has(note.id)
+        ? buildReadableCreature(note)
+        : buildPrivateCreature(note),
     ),
     placements: placements.map(({tileX, tileY, itemId, rotation}) => ({
       tileX,

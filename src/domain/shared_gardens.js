@@ -48,6 +48,7 @@ export const WEEKDAYS_BY_FILTER = {
  * @property {'small' | 'medium' | 'large'} capacity
  * @property {number} expiresAt
  * @property {boolean} isFull
+ * @property {number} ciphertextLength In base64 characters.
  * @property {boolean} isGone Whether the server has reported its deletion.
  * @property {number} joinedAt
  * @property {number} lastSync
@@ -103,16 +104,21 @@ export const GARDEN_CONTENT_SCHEMA = v.object({
   boxPublicKey: v.pipe(v.string(), v.regex(/^[\da-z+/]{43}=$/i)),
 });
 
+/** Returns the days of the creation form's window that pass its filter. */
+export function listWindowDays({startDay, endDay, dayFilter}) {
+  return listDays(startDay, endDay).filter(day =>
+    WEEKDAYS_BY_FILTER[dayFilter].includes(getWeekday(day)),
+  );
+}
+
 /** Returns parseForm's result for the fields of the creation form. */
 export function parseSurveyForm(form) {
-  const {template, question, optionsTexts, startDay, endDay, dayFilter} = form;
+  const {template, question, optionsTexts, excludedDays} = form;
   return parseForm(SURVEY_SCHEMA, {
     type: template === 'attendance' ? 'vote' : template,
     question,
     options: splitLines(optionsTexts[template] ?? ''),
-    days: listDays(startDay, endDay).filter(day =>
-      WEEKDAYS_BY_FILTER[dayFilter].includes(getWeekday(day)),
-    ),
+    days: listWindowDays(form).filter(day => !excludedDays.includes(day)),
   });
 }
 

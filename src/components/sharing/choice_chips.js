@@ -2,10 +2,9 @@ import {StyleSheet, View} from 'react-native';
 import {SPACING} from '../../theme';
 import {AppText} from '../controls/app_text';
 import {Chip} from '../controls/chip';
-import {FieldError} from '../controls/text_field';
 
 /** A form field that selects one of `choices`, each `{value, label, icon}`. */
-export function ChoiceChips({label, hint, error, choices, value, onChange}) {
+export function ChoiceChips({label, hint, choices, value, onChange}) {
   return (
     <View style={styles.field}>
       <AppText variant="label" color="textMuted" aria-hidden>
@@ -28,7 +27,6 @@ export function ChoiceChips({label, hint, error, choices, value, onChange}) {
           {hint}
         </AppText>
       ) : null}
-      <FieldError message={error} />
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import {listMarkedRanges} from '../../domain/answers';
 import {getDayDifference, getLocalDay} from '../../domain/dates';
 import {
   countAvailable,
@@ -44,21 +45,23 @@ export function describeCountdown(garden, sharingStore) {
   return t('sharing.countdown.days', {count});
 }
 
+export function describeMark(mark) {
+  return t(`sharing.marks.${mark}`);
+}
+
 /** Returns a line such as "Yes: Aki, Ben" for each mark that has texts. */
 export function describeMarks(textsByMark) {
   return Object.entries(textsByMark)
     .filter(([, texts]) => texts.length > 0)
-    .map(([mark, texts]) =>
-      addLabel(t(`sharing.marks.${mark}`), joinTexts(texts)),
-    )
+    .map(([mark, texts]) => addLabel(describeMark(mark), joinTexts(texts)))
     .join('\n');
 }
 
 function describeAvailability({days}, {marks}) {
   const listMarkedDays = mark =>
-    days
-      .filter((_, index) => marks[index] === mark)
-      .map(day => formatDayRange(day));
+    listMarkedRanges(days, marks, mark).map(({startDay, endDay}) =>
+      formatDayRange(startDay, endDay),
+    );
   return (
     describeMarks({
       yes: listMarkedDays('yes'),

@@ -3,24 +3,33 @@ import {useEffect} from 'react';
 import {useStore} from '../../stores/context';
 
 export const POLL_INTERVAL_MS = 10_000;
+export const SLOW_POLL_INTERVAL_MS = 60_000;
 
-// A poll downloads every response, and that of a list is 16 KiB.
+// A creator's poll downloads every response, and that of a list is 16 KiB.
 const LARGE_LIST_RESPONSE_COUNT = 10;
-const LARGE_LIST_POLL_INTERVAL_MS = 60_000;
+// An invitee's poll downloads the garden's ciphertext, layout included.
+const LARGE_CIPHERTEXT_LENGTH = 200_000;
 
-function isPollDue(garden, sharingStore) {
+function hasLargeDownload(garden, sharingStore) {
+  if (garden.role === 'invitee') {
+    return garden.ciphertextLength > LARGE_CIPHERTEXT_LENGTH;
+  }
+  return (
+    garden.survey.type === 'list' &&
+    sharingStore.getResponses(garden.id).length > LARGE_LIST_RESPONSE_COUNT
+  );
+}
+
+function isPollDue(garden, sharingStore, elapsedMs) {
   if (sharingStore.syncErrors.has(garden.id)) {
     return true;
   }
-  // An invitee's refresh downloads the whole layout again.
-  if (garden.role === 'invitee') {
-    return !sharingStore.canAnswer(garden);
+  if (garden.role === 'invitee' && sharingStore.canAnswer(garden)) {
+    return false;
   }
-  const isLargeList =
-    garden.survey.type === 'list' &&
-    sharingStore.getResponses(garden.id).length > LARGE_LIST_RESPONSE_COUNT;
   return (
-    !isLargeList || Date.now() - garden.lastSync >= LARGE_LIST_POLL_INTERVAL_MS
+    !hasLargeDownload(garden, sharingStore) ||
+    elapsedMs % SLOW_POLL_INTERVAL_MS === 0
   );
 }
 
@@ -40,9 +49,11 @@ export function useGardenSync(gardenId) {
       return undefined;
     }
     sharingStore.refreshGarden(gardenId);
+    let elapsedMs = 0;
     const timer = setInterval(() => {
+      elapsedMs += POLL_INTERVAL_MS;
       const garden = sharingStore.getGarden(gardenId);
-      if (garden && isPollDue(garden, sharingStore)) {
+      if (garden && isPollDue(garden, sharingStore, elapsedMs)) {
         sharingStore.refreshGarden(gardenId);
       }
     }, POLL_INTERVAL_MS);

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useCallback} from 'react';
+import {Keyboard} from 'react-native';
 import {SheetManager} from 'react-native-actions-sheet';
 import {parseShareLink} from '../../domain/share_link';
 import {useStore} from '../../stores/context';
@@ -15,6 +16,7 @@ export function useOpenLink() {
         return false;
       }
       sharingStore.receiveLink(link);
+      Keyboard.dismiss();
       SheetManager.hideAll();
       if (link.kind === 'card') {
         navigate('ShareCard', {cardId: link.id}, {pop: true});

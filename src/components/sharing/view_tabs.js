@@ -4,6 +4,9 @@ import {createStylesHook, SPACING} from '../../theme';
 import {AppText} from '../controls/app_text';
 import {Touchable} from '../controls/touchable';
 
+// Three labels share one row, which does not scroll away.
+const MAX_FONT_SCALE = 1.3;
+
 /** Switches between the views of one shared garden. */
 export function ViewTabs({viewNames, selectedName, onSelect}) {
   const styles = useStyles();
@@ -21,6 +24,7 @@ export function ViewTabs({viewNames, selectedName, onSelect}) {
             <AppText
               variant="label"
               color={isSelected ? 'accentText' : 'textMuted'}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
               style={styles.label}>
               {t(`sharing.views.${name}`)}
             </AppText>

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/controls/app_text';
 import {Button} from '../../components/controls/button';
@@ -33,6 +33,7 @@ function buildInitialForm() {
     startDay: addDays(today, 1),
     endDay: addDays(today, DEFAULT_WINDOW_DAY_COUNT),
     dayFilter: 'all',
+    excludedDays: [],
     capacity: 'medium',
     deletionDay: addDays(today, DEFAULT_LIFETIME_DAYS),
     sourceGardenId: null,
@@ -55,16 +56,17 @@ export function CreateSharedGardenScreen({navigation, route}) {
   const {capacity, deletionDay, sourceGardenId} = form;
   const {output: survey, errors} = parseSurveyForm(form);
 
-  // Only the screen that lists a garden's notes sets `reviewedGardenId`.
-  const areNotesReadable = route.params?.reviewedGardenId === sourceGardenId;
-  const clearReview = () => navigation.setParams({reviewedGardenId: undefined});
+  // Only the review screen sets it, so a note that is added later stays private.
+  const readableNoteIds = route.params?.reviewedNoteIds ?? [];
+  const clearReview = () => navigation.setParams({reviewedNoteIds: []});
 
   useDiscardGuard(hasTypedText(form) && !gardenId);
   useGardenRedirect(gardenId);
 
-  function editForm(changes) {
-    setForm(previousForm => ({...previousForm, ...changes}));
-  }
+  const editForm = useCallback(
+    changes => setForm(previousForm => ({...previousForm, ...changes})),
+    [],
+  );
 
   function selectSourceGarden(id) {
     clearReview();
@@ -78,7 +80,7 @@ export function CreateSharedGardenScreen({navigation, route}) {
   async function createGarden() {
     setIsSubmitted(true);
     if (survey) {
-      const fields = {capacity, deletionDay, sourceGardenId, areNotesReadable};
+      const fields = {capacity, deletionDay, sourceGardenId, readableNoteIds};
       setGardenId(await sharingStore.createGarden({survey, ...fields}));
     }
   }
@@ -114,9 +116,9 @@ export function CreateSharedGardenScreen({navigation, route}) {
       </View>
       <SourceGardenFields
         sourceGardenId={sourceGardenId}
-        areNotesReadable={areNotesReadable}
+        readableNoteCount={readableNoteIds.length}
         onSelectGarden={selectSourceGarden}
-        onToggleNotes={areNotesReadable ? clearReview : reviewNotes}
+        onToggleNotes={readableNoteIds.length > 0 ? clearReview : reviewNotes}
       />
       <RequestError
         message={

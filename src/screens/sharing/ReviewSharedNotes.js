@@ -44,7 +44,7 @@ export const ReviewSharedNotesScreen = observer(
           style={[styles.button, {marginBottom: insets.bottom + SPACING.lg}]}
           onPress={() =>
             navigation.popTo('CreateSharedGarden', {
-              reviewedGardenId: sourceGardenId,
+              reviewedNoteIds: notes.map(note => note.id),
             })
           }
         />

@@ -72,7 +72,7 @@ export const SharedGardens = types
     // By garden id, the request of the refresh whose result is still expected.
     const refreshRequests = new Map();
 
-    function buildSourceLayout(sourceGardenId, areNotesReadable) {
+    function buildSourceLayout(sourceGardenId, readableNoteIds) {
       const {gardens, placements} = getRoot(self).gardenStore;
       return buildLayout({
         garden: gardens.get(sourceGardenId),
@@ -80,7 +80,7 @@ export const SharedGardens = types
         placements: Array.from(placements.values()).filter(
           placement => placement.gardenId === sourceGardenId,
         ),
-        areNotesReadable,
+        readableNoteIds,
       });
     }
 
@@ -185,11 +185,11 @@ export const SharedGardens = types
       /** Resolves to the new garden's id. */
       createGarden: flow(function* ({
         sourceGardenId = null,
-        areNotesReadable = false,
+        readableNoteIds = [],
         ...fields
       }) {
         const layout =
-          sourceGardenId && buildSourceLayout(sourceGardenId, areNotesReadable);
+          sourceGardenId && buildSourceLayout(sourceGardenId, readableNoteIds);
         const garden = yield self.encryptedApi.createGarden({
           ...fields,
           layout,

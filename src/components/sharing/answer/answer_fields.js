@@ -49,7 +49,7 @@ function VoteFields({survey, form}) {
         disabled={form.disabled}
         onSelect={optionIndex => form.onEdit({optionIndex})}
       />
-      <DraftField form={form} name="comment" />
+      <DraftField form={form} name="comment" multiline />
     </>
   );
 }
@@ -63,7 +63,7 @@ function DateFields({survey, form}) {
         disabled={form.disabled}
         onEdit={form.onEdit}
       />
-      <DraftField form={form} name="comment" />
+      <DraftField form={form} name="comment" multiline />
     </>
   );
 }

@@ -5,6 +5,7 @@ import {
   buildGuestAppearance,
   getAppearanceId,
   listAppearanceChoices,
+  listUniqueAppearances,
 } from '../../../domain/answers';
 import {t} from '../../../i18n';
 import {useServices, useStore} from '../../../stores/context';
@@ -28,7 +29,7 @@ export function CreaturePicker({appearance, disabled, onChange}) {
 
   function hatchCreature() {
     const newAppearance = buildGuestAppearance(generateId());
-    setChoices(listAppearanceChoices(newAppearance, noteStore.activeNotes));
+    setChoices(listUniqueAppearances([newAppearance, ...choices]));
     onChange(newAppearance);
   }
 

@@ -10,12 +10,14 @@ import {ChoiceChips} from '../choice_chips';
 /** Selects the user's own garden that invitees see, and whether they can read it. */
 export const SourceGardenFields = observer(function SourceGardenFields({
   sourceGardenId,
-  areNotesReadable,
+  readableNoteCount,
   onSelectGarden,
   onToggleNotes,
 }) {
   const {gardenStore} = useStore();
-  const count = sourceGardenId ? gardenStore.countNotes(sourceGardenId) : 0;
+  const hasNotes =
+    sourceGardenId !== null && gardenStore.countNotes(sourceGardenId) > 0;
+  const areNotesReadable = readableNoteCount > 0;
   const choices = [
     {value: null, label: t('sharing.create.emptyLawn')},
     ...gardenStore.sortedGardens.map(({id}) => ({
@@ -32,7 +34,7 @@ export const SourceGardenFields = observer(function SourceGardenFields({
         value={sourceGardenId}
         onChange={onSelectGarden}
       />
-      {count > 0 && (
+      {hasNotes && (
         <Section>
           <Row
             role="checkbox"
@@ -42,7 +44,7 @@ export const SourceGardenFields = observer(function SourceGardenFields({
             title={t('sharing.create.readableNotes')}
             subtitle={
               areNotesReadable
-                ? t('sharing.create.notesReadable', {count})
+                ? t('sharing.create.notesReadable', {count: readableNoteCount})
                 : t('sharing.create.notesPrivate')
             }
             onPress={onToggleNotes}

@@ -1,10 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {getToday} from '../../../domain/dates';
-import {
-  clampWindowEnd,
-  getLastWindowDay,
-  WEEKDAYS_BY_FILTER,
-} from '../../../domain/shared_gardens';
+import {clampWindowEnd, getLastWindowDay} from '../../../domain/shared_gardens';
 import {t} from '../../../i18n';
 import {SPACING} from '../../../theme';
 import {DateField} from '../../controls/date_field';
@@ -12,6 +8,7 @@ import {TextField} from '../../controls/text_field';
 import {ChoiceChips} from '../choice_chips';
 import {describeFieldError} from '../error_text';
 import {SURVEY_ICONS} from '../survey_icons';
+import {OfferedDaysField} from './offered_days_field';
 
 function DateWindowFields({form, errors, onEdit}) {
   return (
@@ -35,15 +32,13 @@ function DateWindowFields({form, errors, onEdit}) {
           onChange={endDay => onEdit({endDay})}
         />
       </View>
-      <ChoiceChips
-        label={t('sharing.create.dayFilter')}
-        choices={Object.keys(WEEKDAYS_BY_FILTER).map(value => ({
-          value,
-          label: t(`sharing.create.dayFilters.${value}`),
-        }))}
-        value={form.dayFilter}
+      <OfferedDaysField
+        startDay={form.startDay}
+        endDay={form.endDay}
+        dayFilter={form.dayFilter}
+        excludedDays={form.excludedDays}
         error={describeFieldError(errors.days)}
-        onChange={dayFilter => onEdit({dayFilter})}
+        onEdit={onEdit}
       />
     </>
   );
@@ -69,6 +64,9 @@ export function SurveyFields({form, errors, onEdit}) {
         label={t('sharing.create.question')}
         placeholder={t(`sharing.create.examples.${template}`)}
         error={describeFieldError(errors.question)}
+        multiline
+        submitBehavior="blurAndSubmit"
+        enterKeyHint="done"
         onChangeText={question => onEdit({question})}
       />
       {template in optionsTexts && (
