@@ -1,7 +1,7 @@
 import {readFileSync} from 'node:fs';
-import AxeBuilder from '@axe-core/playwright';
 import {expect} from '@playwright/test';
 import {buildFile, buildTakeoutFile, readZipTexts} from '../test/backup/files';
+import {listAccessibilityFaults} from './accessibility';
 import {getButton, getCreature, openPreview, test} from './preview';
 
 const JOB_TIMEOUT = {timeout: 120_000};
@@ -87,14 +87,40 @@ test('imported notes arrive in the garden as eggs', async ({page}) => {
   await expect(getCreature(page, 'Packing')).toHaveAccessibleName(/winged egg/);
 });
 
-test('the result of an import has no accessibility violations', async ({
-  page,
-}) => {
-  await importSampleFiles(page);
+async function chooseBackup(page, file, expectedText) {
+  await openPreview(page);
+  await openSettingsRow(page, 'Restore a backup');
+  await chooseFiles(page, 'Choose a backup', [file]);
+  await page.getByText(expectedText).waitFor();
+}
 
-  const {violations} = await new AxeBuilder({page})
-    .withTags(['wcag2a', 'wcag2aa'])
-    .analyze();
+const OPENERS_BY_STATE = {
+  'the result of an import': importSampleFiles,
+  'a saved backup': async page => {
+    await openPreview(page, 'notes=3');
+    await saveBackup(page);
+    await page.getByText('Backup saved', {exact: true}).waitFor();
+  },
+  'the preview of a backup': page =>
+    chooseBackup(
+      page,
+      buildFile('a.zip', readFileSync('test/backup/fixtures/version_1.zip')),
+      'Restore this backup?',
+    ),
+  'a refused backup': page =>
+    chooseBackup(page, buildFile('a.txt', 'milk'), 'This isn’t a zip file.'),
+};
 
-  expect(violations).toEqual([]);
-});
+for (const colorScheme of ['light', 'dark']) {
+  test.describe(`in ${colorScheme} mode on a small phone`, () => {
+    test.use({colorScheme, viewport: {width: 320, height: 568}});
+
+    for (const [name, openState] of Object.entries(OPENERS_BY_STATE)) {
+      test(`${name} is accessible`, async ({page}) => {
+        await openState(page);
+
+        await expect.poll(() => listAccessibilityFaults(page)).toEqual([]);
+      });
+    }
+  });
+}

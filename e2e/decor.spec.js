@@ -1,5 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
 import {expect} from '@playwright/test';
+import {listAccessibilityFaults} from './accessibility';
 import {
   dragPointer,
   getButton,
@@ -147,12 +147,36 @@ test('a frame’s photo survives a reload', async ({page}) => {
   await expect(photo).toHaveJSProperty('naturalWidth', 512);
 });
 
-test('placement mode has no accessibility violations', async ({page}) => {
-  await openWithBench(page);
+const OPENERS_BY_STATE = {
+  'placement mode': openWithBench,
+  'a frame’s sheet': async page => {
+    await openPreview(page);
+    await startDecorating(page);
+    await getTrayItem(page, 'Photo frame').click();
+    await getTile(page, 'Grass', 1, 1).click();
+    await page.getByRole('tab', {name: 'Decor'}).click();
+    await getButton(page, 'Empty photo frame in Home garden').click();
+    await getButton(page, 'Choose photo').waitFor();
+  },
+  'the choice of a crown’s wearer': async page => {
+    await openPreview(page, 'notes=3');
+    await page.getByRole('tab', {name: 'Decor'}).click();
+    await page.getByRole('button', {name: /^Buy Gold crown/}).click();
+    await page.getByRole('button', {name: /^Gold crown ×1/}).click();
+    await page.getByText('Who should wear it?').waitFor();
+  },
+};
 
-  const {violations} = await new AxeBuilder({page})
-    .withTags(['wcag2a', 'wcag2aa'])
-    .analyze();
+for (const colorScheme of ['light', 'dark']) {
+  test.describe(`in ${colorScheme} mode on a small phone`, () => {
+    test.use({colorScheme, viewport: {width: 320, height: 568}});
 
-  expect(violations).toEqual([]);
-});
+    for (const [name, openState] of Object.entries(OPENERS_BY_STATE)) {
+      test(`${name} is accessible`, async ({page}) => {
+        await openState(page);
+
+        await expect.poll(() => listAccessibilityFaults(page)).toEqual([]);
+      });
+    }
+  });
+}

@@ -1,8 +1,10 @@
 import {Buffer} from 'node:buffer';
 import {readFileSync} from 'node:fs';
+import {when} from 'mobx';
 import {
   MAX_FILE_BYTE_COUNT,
   MAX_NOTE_FILE_BYTE_COUNT,
+  MAX_TEXT_FILE_BYTE_COUNT,
   MAX_UNPACKED_BYTE_COUNT,
 } from '../../src/storage/file_limits';
 import {
@@ -187,8 +189,13 @@ test.each([
   ],
   [
     'text past the size limit',
+    'noteTooLong',
+    {...buildFile('a.txt', 'a'), size: MAX_TEXT_FILE_BYTE_COUNT + 1},
+  ],
+  [
+    'JSON past the size limit',
     'noteFileTooLarge',
-    {...buildFile('a.txt', 'a'), size: MAX_NOTE_FILE_BYTE_COUNT + 1},
+    {...buildFile('a.json', {}), size: MAX_NOTE_FILE_BYTE_COUNT + 1},
   ],
   ['a PDF', 'unsupportedType', buildFile('a.pdf', '%PDF')],
   ['foreign JSON', 'notKeepNote', buildFile('a.json', {name: 'a'})],
@@ -219,6 +226,38 @@ test.each([
 
   expect(skippedGroups).toEqual([{reason, names: [file.name]}]);
   expect(notes).toEqual([]);
+});
+
+test('skipped notes are listed before skipped attachments', async () => {
+  const {skippedGroups} = await importIntoNewStore([
+    buildTakeoutFile([{attachments: [{filePath: 'lake.jpg'}]}]),
+    buildFile('a.json', '{'),
+  ]);
+
+  expect(skippedGroups).toMatchObject([
+    {reason: 'damaged'},
+    {reason: 'attachment'},
+  ]);
+});
+
+test('closing the picker keeps the result of the last import', async () => {
+  const {store} = await createTestStore();
+  const doneState = await importFiles(store, MIXED_FILES);
+
+  expect(await importFiles(store, [])).toEqual(doneState);
+});
+
+test('a note that is restored during its import keeps its edits', async () => {
+  const [note] = (await importIntoNewStore([TAKEOUT_FILE])).notes;
+  const {store} = await createTestStore();
+  when(
+    () => store.backupStore.importJob.state.step === 'adding',
+    () => store.noteStore.admitNote({...note, body: 'Edited'}),
+  );
+
+  await importFiles(store, [TAKEOUT_FILE]);
+
+  expect(store.noteStore.activeNotes).toMatchObject([{body: 'Edited'}]);
 });
 
 test('a file that the phone cannot read is named', async () => {

@@ -1,6 +1,7 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {buildFile, buildTakeoutFile} from '../../test/backup/files';
 import {saveBackup} from '../../test/backup/jobs';
+import {addPhotoFrame} from '../../test/backup/photo_frame';
 import {pressButton, queryCreatures, renderApp} from '../../test/render_app';
 import {createTestStore} from '../../test/store';
 
@@ -39,6 +40,26 @@ test('Settings shows when the last backup was saved', async () => {
   await pressButton(user, 'Done');
 
   expect(screen.getByRole('button', {name: /Last saved/})).toBeOnTheScreen();
+});
+
+test('a saved backup says that a photo was left out', async () => {
+  const context = await openScreen(/Save a backup/);
+  act(() => addPhotoFrame(context));
+  context.services.photos.files.clear();
+
+  await pressButton(context.user, 'Choose where to save');
+
+  expect(await findText(/^1 frame photo was left out/)).toBeOnTheScreen();
+});
+
+test('a saved backup says that a damaged entry was left out', async () => {
+  const {user} = await renderApp({notes: [{title: 'A', openCount: -1}]});
+  await pressButton(user, 'Settings');
+  await pressButton(user, /Save a backup/);
+
+  await pressButton(user, 'Choose where to save');
+
+  expect(await findText(/^1 entry on this phone is damaged/)).toBeOnTheScreen();
 });
 
 test('the save screen says that shared-garden keys stay out of the file', async () => {

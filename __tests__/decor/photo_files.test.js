@@ -101,3 +101,15 @@ test('launching keeps the file of an unreadable frame', async () => {
 
   expect(await listFiles(services)).toEqual([frame.photoUri]);
 });
+
+test('a double tap opens one picker', async () => {
+  const {store} = await createTestStore();
+  const {id} = await addFramedPhoto(store);
+
+  const results = await Promise.all([
+    store.decorStore.choosePhoto(id),
+    store.decorStore.choosePhoto(id),
+  ]);
+
+  expect(results).toEqual(['chosen', 'cancelled']);
+});

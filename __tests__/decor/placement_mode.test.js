@@ -1,5 +1,5 @@
-import {screen, within} from '@testing-library/react-native';
-import {AccessibilityInfo} from 'react-native';
+import {act, screen, within} from '@testing-library/react-native';
+import {AccessibilityInfo, BackHandler, Platform} from 'react-native';
 import {PlacementSprite} from '../../src/components/decor/placement_sprite';
 import {
   buildPosition,
@@ -94,6 +94,30 @@ test('leaving the Garden tab ends placement mode', async () => {
   await openTab(user, 'Garden');
 
   expect(screen.getByRole('button', {name: 'Add a note'})).toBeOnTheScreen();
+});
+
+test('Android’s back button ends placement mode', async () => {
+  const {user} = await renderApp();
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await selectMenuItem(user, 'Home garden, switch garden', 'Decorate');
+  platform.restore();
+  const [, handleBackPress] = addListener.mock.lastCall;
+
+  await act(async () => handleBackPress());
+
+  expect(screen.getByRole('button', {name: 'Add a note'})).toBeOnTheScreen();
+});
+
+test('after a switch of garden, items go to the garden in view', async () => {
+  const {store, user} = await renderPlacementMode();
+  await act(async () => store.decorStore.addGarden('Work'));
+
+  await placeItem(user, 'Bench');
+
+  expect(store.decorStore.placements).toMatchObject([
+    {gardenId: store.gardenStore.currentGarden.id},
+  ]);
 });
 
 test('a fence joins neighbouring fences and nothing else', async () => {

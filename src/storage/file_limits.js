@@ -11,6 +11,10 @@ export const MAX_UNPACKED_BYTE_COUNT = 200 * MEGABYTE;
 // Keep repeats a note's text as HTML, at many times its length.
 export const MAX_NOTE_FILE_BYTE_COUNT = 8 * MEGABYTE;
 
+// No note is this long, even at three bytes a character, and decoding a larger
+// file only to refuse it would block input.
+export const MAX_TEXT_FILE_BYTE_COUNT = MEGABYTE;
+
 // Android cannot read back a stored record that is larger than this.
 export const MAX_RECORD_PART_BYTE_COUNT = 2 * MEGABYTE;
 

@@ -1,7 +1,11 @@
 import {parseKeepNote} from '../domain/keep_import';
 import {parseTextNote} from '../domain/text_import';
 import {findBackupEntries, MANIFEST_PATH} from './backup_format';
-import {MAX_FILE_BYTE_COUNT, MAX_NOTE_FILE_BYTE_COUNT} from './file_limits';
+import {
+  MAX_FILE_BYTE_COUNT,
+  MAX_NOTE_FILE_BYTE_COUNT,
+  MAX_TEXT_FILE_BYTE_COUNT,
+} from './file_limits';
 import {decodeText, parseJson} from './file_text';
 import {checkLimit, FileError} from './FileError';
 import {listZipEntries} from './zip_directory';
@@ -22,8 +26,8 @@ const FILE_TYPES = [
   },
   {
     pattern: /\.(txt|md|markdown)$/i,
-    maxByteCount: MAX_NOTE_FILE_BYTE_COUNT,
-    sizeErrorCode: 'noteFileTooLarge',
+    maxByteCount: MAX_TEXT_FILE_BYTE_COUNT,
+    sizeErrorCode: 'noteTooLong',
     listSources: file => [buildFileSource(file, parseTextFile)],
   },
 ];

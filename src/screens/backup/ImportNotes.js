@@ -24,18 +24,15 @@ function selectHint(skippedGroups, hasNewEggs) {
 function ImportResult({job, counts, skippedGroups, sampleNotes}) {
   const importedCount = counts.addedNotes + counts.trashedNotes;
   const hasNewEggs = counts.addedNotes > 0;
+  const pickButton = (
+    <Button
+      label={t('backup.import.again')}
+      variant={hasNewEggs ? 'secondary' : 'primary'}
+      onPress={() => job.start()}
+    />
+  );
   return (
-    <JobPage
-      footer={
-        <>
-          {hasNewEggs && <GardenButton />}
-          <Button
-            label={t('backup.import.again')}
-            variant={hasNewEggs ? 'plain' : 'primary'}
-            onPress={() => job.start()}
-          />
-        </>
-      }>
+    <JobPage footer={hasNewEggs ? <GardenButton /> : pickButton}>
       <Headline
         title={
           importedCount > 0
@@ -47,6 +44,7 @@ function ImportResult({job, counts, skippedGroups, sampleNotes}) {
       />
       <CountSection title={t('backup.counts.notes')} counts={counts} />
       <SkippedSection groups={skippedGroups} />
+      {hasNewEggs && pickButton}
     </JobPage>
   );
 }

@@ -8,6 +8,15 @@ import {
 } from '../../domain/notes';
 import {selectSampleNotes} from './backup_summary';
 
+// These skip no note, so they are listed after the reasons that do.
+const MINOR_REASONS = ['attachment', 'unsupportedType'];
+
+function compareGroups(first, second) {
+  return (
+    MINOR_REASONS.indexOf(first.reason) - MINOR_REASONS.indexOf(second.reason)
+  );
+}
+
 /** Sorts what was read into notes to add, duplicates and skipped files. */
 export class ImportPlan {
   notesById = new Map();
@@ -66,7 +75,9 @@ export class ImportPlan {
         reason === 'unsupportedType'
           ? names.filter(name => !attachments.has(name))
           : names,
-    })).filter(({names}) => names.length > 0);
+    }))
+      .filter(({names}) => names.length > 0)
+      .sort(compareGroups);
   }
 
   buildSummary() {

@@ -79,6 +79,11 @@ export class Job {
     runInAction(() => this.stateBox.set(state));
   }
 
+  /** Closing the picker keeps an earlier result, with its list of skipped files. */
+  getCancelledState() {
+    return this.state.status === 'done' ? this.state : IDLE_STATE;
+  }
+
   /** Resolves when the task has ended, however it ends. */
   async start() {
     if (this.context) {
@@ -87,7 +92,7 @@ export class Job {
     const context = new JobContext(state => this.setState(state));
     this.context = context;
     const endState = await this.runTask(context).then(
-      result => (result ? {status: 'done', result} : IDLE_STATE),
+      result => (result ? {status: 'done', result} : this.getCancelledState()),
       error => ({
         status: 'failed',
         errorCode: error instanceof FileError ? error.code : 'unexpected',

@@ -4,6 +4,7 @@ import {parseRecordKey} from '../../storage/record_keys';
 /** DecorStore's actions on the photos in frames, and on their files. */
 export function createPhotoActions(self) {
   const releasedPhotoUris = [];
+  let isPickerOpen = false;
 
   // A file outlives every stored reference to it. One that cannot be deleted
   // now is found by deleteOrphanedPhotos at the next launch.
@@ -27,12 +28,19 @@ export function createPhotoActions(self) {
   return {
     /** Opens the picker. Resolves to 'chosen', 'cancelled' or 'failed'. */
     async choosePhoto(placementId) {
+      // The library keeps one callback, which a double tap would replace.
+      if (isPickerOpen) {
+        return 'cancelled';
+      }
       const {generateId, photos} = getEnv(self);
       let photoUri;
+      isPickerOpen = true;
       try {
         photoUri = await photos.pickPhoto(generateId());
       } catch {
         return 'failed';
+      } finally {
+        isPickerOpen = false;
       }
       if (photoUri === null || !isAlive(self)) {
         return 'cancelled';
