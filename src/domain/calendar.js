@@ -1,7 +1,7 @@
 import {getLocalDay, isDayWithin} from './dates.js';
 import {getReminderInstant} from './schedule.js';
 
-export const RANGE_LANE_COUNT = 2;
+const RANGE_LANE_COUNT = 2;
 
 /**
  * @typedef {object} DayMarks

@@ -1,5 +1,5 @@
 export const MAX_STAPLE_LENGTH = 200;
-export const STAPLE_OFFER_DAY_COUNT = 3;
+const STAPLE_OFFER_DAY_COUNT = 3;
 
 /** Orders staples by `useCount`, highest first, and then by text. */
 export function compareStaples(first, second) {

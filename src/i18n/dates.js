@@ -61,7 +61,7 @@ export function formatFullDay(day) {
 }
 
 /** Returns "Yesterday", "Today" or "Tomorrow", or else the same as formatDay. */
-export function formatRelativeDay(day) {
+function formatRelativeDay(day) {
   const name = RELATIVE_DAY_NAMES[getDayDifference(getToday(), day)];
   return name ? t(`reminders.days.${name}`) : formatDay(day);
 }

@@ -61,6 +61,8 @@ function SuggestionStrip({suggestions}) {
 
   return (
     <ScrollView
+      // A new best match resets the scroll position.
+      key={suggestions[0]}
       horizontal
       keyboardShouldPersistTaps="always"
       showsHorizontalScrollIndicator={false}

@@ -7,6 +7,9 @@ import {EditorInput} from '../keyboard/editor_input';
 import {useFieldTracker} from '../keyboard/FieldTracker';
 import {ScheduleChips} from '../reminders/schedule_chips';
 
+// At 200% a two-word title would fill the space above a small phone's keyboard.
+const TITLE_FONT_SCALE_LIMIT = 1.4;
+
 /**
  * The title, with the date and reminders below it. Several pasted lines go to
  * `onPasteLines(title, otherLines)`.
@@ -29,6 +32,7 @@ export function TitleField({noteId, onFocus, onPasteLines}) {
         label={t('editor.title')}
         placeholder={t('editor.title')}
         returnKeyType="next"
+        maxFontSizeMultiplier={TITLE_FONT_SCALE_LIMIT}
         style={styles.title}
         getText={() => noteStore.getNote(noteId)?.title ?? ''}
         onChangeText={saveTitle}

@@ -10,7 +10,7 @@ import {useFieldTracker} from './FieldTracker';
 import {useClearInput} from './use_clear_input';
 
 /** An input does not report where its lines wrap; a Text of its size does. */
-const WrapMeasurer = observer(function WrapMeasurer({field, style}) {
+const WrapMeasurer = observer(function WrapMeasurer({field, style, ...props}) {
   if (useFieldTracker().measuredField !== field) {
     return null;
   }
@@ -20,7 +20,8 @@ const WrapMeasurer = observer(function WrapMeasurer({field, style}) {
       style={[style, styles.measurer]}
       onTextLayout={({nativeEvent}) => {
         field.wrapIndexes = getWrapIndexes(nativeEvent.lines);
-      }}>
+      }}
+      {...props}>
       {field.text}
     </AppText>
   );
@@ -144,7 +145,11 @@ export function EditorInput({
         onBlur={handleBlur}
         {...props}
       />
-      <WrapMeasurer field={field} style={style} />
+      <WrapMeasurer
+        field={field}
+        style={style}
+        maxFontSizeMultiplier={props.maxFontSizeMultiplier}
+      />
     </View>
   );
 }

@@ -155,6 +155,8 @@ export const CalendarScreen = observer(function CalendarScreen({navigation}) {
         renderItem={({item}) => <DayNoteRow noteId={item.id} day={day} />}
         ListHeaderComponent={header}
         ListEmptyComponent={EmptyDay}
+        initialNumToRender={6}
+        windowSize={3}
         contentContainerStyle={styles.content}
         onLayout={createLayoutHandler('list')}
       />

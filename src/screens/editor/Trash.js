@@ -1,33 +1,62 @@
 import {FlashList} from '@shopify/flash-list';
-import TrashIcon from 'lucide-react-native/icons/trash-2';
 import {runInAction} from 'mobx';
 import {observer} from 'mobx-react';
 import moment from 'moment';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {NoteRow} from '../../components/cells/note_row';
 import {getNoteName} from '../../components/cells/note_text';
 import {AppText} from '../../components/controls/app_text';
 import {Button} from '../../components/controls/button';
 import {EmptyState} from '../../components/controls/empty_state';
-import {IconButton} from '../../components/controls/icon_button';
+import {formatItemMessage} from '../../components/editor/messages';
 import {useRestoreNote} from '../../components/editor/use_restore_note';
 import {EggPicture} from '../../components/garden/egg_picture';
 import {getTrashExpiry, TRASH_RETENTION_DAYS} from '../../domain/notes';
 import {t} from '../../i18n';
 import {useServices, useStore} from '../../stores/context';
-import {SPACING} from '../../theme';
+import {createStylesHook, RADIUS, SPACING} from '../../theme';
 
 function countRemainingDays(note) {
   const duration = moment.duration(getTrashExpiry(note) - Date.now());
   return Math.max(1, Math.ceil(duration.asDays()));
 }
 
+function TrashRow({note, onRemove}) {
+  const styles = useStyles();
+  const restoreNote = useRestoreNote();
+  const text = getNoteName(note);
+  return (
+    <View style={styles.row}>
+      <NoteRow
+        note={note}
+        subtitle={t('editor.trash.daysLeft', {count: countRemainingDays(note)})}
+      />
+      <View style={styles.actions}>
+        <Button
+          label={t('editor.trash.remove')}
+          aria-label={t('editor.trash.removeNote', {text})}
+          variant="plain"
+          isCompact
+          onPress={onRemove}
+        />
+        <Button
+          label={t('editor.trash.restore')}
+          aria-label={t('editor.trash.restoreNote', {text})}
+          variant="secondary"
+          isCompact
+          onPress={() => restoreNote(note.id)}
+        />
+      </View>
+    </View>
+  );
+}
+
 export const TrashScreen = observer(function TrashScreen() {
+  const styles = useStyles();
   const {noteStore} = useStore();
   const {dialogs} = useServices();
   const insets = useSafeAreaInsets();
-  const restoreNote = useRestoreNote();
   const {trashedNotes} = noteStore;
   const hint = t('editor.trash.hint', {days: TRASH_RETENTION_DAYS});
 
@@ -49,34 +78,11 @@ export const TrashScreen = observer(function TrashScreen() {
   }
 
   function renderNote({item: note}) {
-    const text = getNoteName(note);
-    return (
-      <NoteRow
-        note={note}
-        subtitle={t('editor.trash.daysLeft', {count: countRemainingDays(note)})}
-        trailing={
-          <View style={styles.actions}>
-            <Button
-              label={t('editor.trash.restore')}
-              aria-label={t('editor.trash.restoreNote', {text})}
-              variant="plain"
-              isCompact
-              style={styles.restoreButton}
-              onPress={() => restoreNote(note.id)}
-            />
-            <IconButton
-              icon={TrashIcon}
-              size={20}
-              color="textMuted"
-              label={t('editor.trash.removeNote', {text})}
-              onPress={() =>
-                removeNotes([note], t('editor.trash.removeTitle', {text}))
-              }
-            />
-          </View>
-        }
-      />
+    const title = formatItemMessage(
+      'editor.trash.removeTitle',
+      getNoteName(note),
     );
+    return <TrashRow note={note} onRemove={() => removeNotes([note], title)} />;
   }
 
   if (trashedNotes.length === 0) {
@@ -112,7 +118,7 @@ export const TrashScreen = observer(function TrashScreen() {
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(colors => ({
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -120,7 +126,18 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     padding: SPACING.lg,
   },
-  actions: {flexDirection: 'row', alignItems: 'center'},
-  restoreButton: {flexShrink: 1, paddingHorizontal: SPACING.sm},
+  row: {
+    marginHorizontal: SPACING.lg,
+    marginBottom: SPACING.md,
+    borderRadius: RADIUS.md,
+    backgroundColor: colors.card,
+  },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    paddingHorizontal: SPACING.md,
+    paddingBottom: SPACING.md,
+  },
   hint: {flexGrow: 1, flexShrink: 1, flexBasis: 140},
-});
+}));
