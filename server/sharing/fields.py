@@ -9,10 +9,6 @@ from django.utils import timezone
 from rest_framework import serializers
 
 
-def encode_base64(value: bytes) -> str:
-    return base64.b64encode(value).decode("ascii")
-
-
 class Base64Field(serializers.Field[bytes, str, str, Any]):
     """Bytes as standard, padded base64, with limits on the decoded length."""
 
@@ -38,7 +34,7 @@ class Base64Field(serializers.Field[bytes, str, str, Any]):
         return value
 
     def to_representation(self, value: bytes) -> str:
-        return encode_base64(value)
+        return base64.b64encode(value).decode("ascii")
 
 
 class InstantField(serializers.DateTimeField):

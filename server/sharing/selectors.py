@@ -1,6 +1,7 @@
 """Reads. They enforce expiry themselves, so no result depends on when the purge last ran."""
 
 from collections.abc import Iterable
+from datetime import datetime
 from typing import Any
 from uuid import UUID
 
@@ -24,10 +25,10 @@ def lock_garden(garden_id: UUID) -> Garden:
     return _get_unexpired_garden(Garden.objects.defer("ciphertext").select_for_update(), garden_id)
 
 
-def list_responses(garden: Garden) -> Iterable[tuple[Any, ...]]:
-    """Return named tuples, which cost less to build than model instances."""
+def list_responses(garden: Garden) -> Iterable[tuple[UUID, Any, Any, datetime]]:
+    """Return tuples, which cost less to build than model instances."""
     responses = garden.responses.order_by("created_at")
-    return responses.values_list("id", "ciphertext", "nonce", "created_at", named=True)
+    return responses.values_list("id", "ciphertext", "nonce", "created_at")
 
 
 def get_card(card_id: UUID) -> ShareCard:

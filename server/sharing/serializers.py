@@ -1,11 +1,14 @@
+from base64 import b64encode
+from collections.abc import Iterable
 from datetime import datetime
 from typing import Any
+from uuid import UUID
 
 from django.utils import timezone
 from rest_framework import serializers
 
 from sharing.errors import ERROR_CODES
-from sharing.fields import Base64Field, CanonicalUUIDField, EnumField, InstantField, encode_base64
+from sharing.fields import Base64Field, CanonicalUUIDField, EnumField, InstantField
 from sharing.models import (
     MAX_CONTENT_BYTE_LENGTH,
     MAX_LIFETIME,
@@ -58,14 +61,23 @@ class GardenResponseSerializer(serializers.Serializer[Any]):
     nonce = Base64Field(min_bytes=NONCE_BYTE_LENGTH, max_bytes=NONCE_BYTE_LENGTH)
     createdAt = InstantField(source="created_at", read_only=True)
 
-    def to_representation(self, response: Any) -> dict[str, str]:
-        # The inherited per-field dispatch takes a quarter of the time of a 100-response list.
-        return {
-            "id": str(response.id),
-            "ciphertext": encode_base64(response.ciphertext),
-            "nonce": encode_base64(response.nonce),
-            "createdAt": response.created_at.isoformat().replace("+00:00", "Z"),
-        }
+
+def encode_response_list(responses: Iterable[tuple[UUID, Any, Any, datetime]]) -> bytes:
+    """Return the JSON of `GardenResponseSerializer(many=True)` for `list_responses` rows.
+
+    No value can hold a character that JSON escapes. Bypassing the serializer and the renderer
+    saves scanning and copying every ciphertext several times on each poll.
+    """
+    return b"[%b]" % b",".join(
+        b'{"id":"%b","ciphertext":"%b","nonce":"%b","createdAt":"%b"}'
+        % (
+            str(response_id).encode(),
+            b64encode(ciphertext),
+            b64encode(nonce),
+            created_at.isoformat().replace("+00:00", "Z").encode(),
+        )
+        for response_id, ciphertext, nonce, created_at in responses
+    )
 
 
 class ShareCardReceiptSerializer(serializers.Serializer[ShareCard]):

@@ -1,6 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
+from django.http import HttpResponse
 from drf_spectacular.utils import OpenApiResponse, extend_schema
 from rest_framework import status
 from rest_framework.permissions import BasePermission
@@ -19,7 +20,7 @@ from sharing.schema import (
     SIGNATURE_HEADERS,
     describe_errors,
 )
-from sharing.serializers import GardenResponseSerializer
+from sharing.serializers import GardenResponseSerializer, encode_response_list
 
 
 @extend_schema(parameters=[RETRY_AFTER_HEADER])
@@ -62,11 +63,12 @@ class GardenResponseViewSet(ViewSet):
             **describe_errors(*LOOKUP_ERRORS, *SIGNATURE_ERRORS),
         },
     )
-    def list(self, request: Request, garden_id: UUID) -> Response:
+    def list(self, request: Request, garden_id: UUID) -> HttpResponse:
         """List a garden's responses, oldest first."""
         garden = selectors.get_garden_without_ciphertext(garden_id)
         self.check_object_permissions(request, garden)
-        return Response(GardenResponseSerializer(selectors.list_responses(garden), many=True).data)
+        body = encode_response_list(selectors.list_responses(garden))
+        return HttpResponse(body, content_type="application/json")
 
     @extend_schema(
         operation_id="deleteResponse",

@@ -1,3 +1,4 @@
+from sharing.serializers import GardenResponseSerializer
 from tests.support.builders import create_response, create_responses, encode_base64, format_instant
 
 
@@ -14,6 +15,14 @@ def test_returns_each_response_in_full(api_client, garden):
             "createdAt": format_instant(stored_response.created_at),
         }
     ]
+
+
+def test_matches_the_serializer_that_documents_it(api_client, garden):
+    stored_responses = create_responses(garden, 2)
+
+    response = api_client.send_signed("GET", f"/gardens/{garden.id}/responses")
+
+    assert response.json() == GardenResponseSerializer(stored_responses, many=True).data
 
 
 def test_lists_the_oldest_response_first(api_client, garden):
