@@ -10,6 +10,7 @@ jest.mock('expo-location', () => {
   return {
     Accuracy: types.LocationAccuracy,
     GeofencingEventType: types.LocationGeofencingEventType,
+    GeofencingRegionState: types.LocationGeofencingRegionState,
     getBackgroundPermissionsAsync: jest.fn(),
     getCurrentPositionAsync: jest.fn(),
     getForegroundPermissionsAsync: jest.fn(),
@@ -70,13 +71,13 @@ test.each([
 );
 
 test.each([
-  ['Enter', true],
-  ['Exit', false],
-])('the task reports %s as isInside %p', async (typeName, isInside) => {
-  const eventType = Location.GeofencingEventType[typeName];
+  ['Inside', true],
+  ['Outside', false],
+])('the task reports %s as isInside %p', async (stateName, isInside) => {
+  const state = Location.GeofencingRegionState[stateName];
 
   const handleEvent = await runRegionTask({
-    data: {eventType, region: {identifier: 'market'}},
+    data: {region: {identifier: 'market', state}},
   });
 
   expect(handleEvent).toHaveBeenCalledWith({
@@ -84,6 +85,17 @@ test.each([
     placeId: 'market',
     isInside,
   });
+});
+
+test('an exit with an unknown state reports no event', async () => {
+  const eventType = Location.GeofencingEventType.Exit;
+  const state = Location.GeofencingRegionState.Unknown;
+
+  const handleEvent = await runRegionTask({
+    data: {eventType, region: {identifier: 'market', state}},
+  });
+
+  expect(handleEvent).not.toHaveBeenCalled();
 });
 
 test('a task error reports no event', async () => {

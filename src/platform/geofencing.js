@@ -1,4 +1,4 @@
-import {GeofencingEventType, startGeofencingAsync} from 'expo-location';
+import {GeofencingRegionState, startGeofencingAsync} from 'expo-location';
 import {
   defineTask,
   isTaskRegisteredAsync,
@@ -29,11 +29,16 @@ export async function setRegions(places) {
 export function defineRegionTask(handleEvent) {
   defineTask(TASK_NAME, async ({data, error}) => {
     // An error means that location is off, which the permission status shows.
-    if (!error) {
+    if (error) {
+      return;
+    }
+    // On iOS `data.eventType` is also Exit when the state becomes unknown.
+    const {identifier, state} = data.region;
+    if (state !== GeofencingRegionState.Unknown) {
       await handleEvent({
         type: 'region',
-        placeId: data.region.identifier,
-        isInside: data.eventType === GeofencingEventType.Enter,
+        placeId: identifier,
+        isInside: state === GeofencingRegionState.Inside,
       });
     }
   });
