@@ -29,10 +29,26 @@ const ROUTES = [
   },
 ];
 
+// A second tap can reach a screen that is already closing, and its `goBack`
+// would close the screen beneath it.
+function ignoreRepeatedBack(router) {
+  return {
+    getStateForAction(state, action, options) {
+      const isFromClosedScreen =
+        action.type === 'GO_BACK' &&
+        action.source !== undefined &&
+        !state.routes.some(route => route.key === action.source);
+      return isFromClosedScreen
+        ? state
+        : router.getStateForAction(state, action, options);
+    },
+  };
+}
+
 export function RootStack() {
   const {colors} = useTheme();
   return (
-    <Stack.Navigator>
+    <Stack.Navigator UNSTABLE_router={ignoreRepeatedBack}>
       <Stack.Screen
         name="Tabs"
         component={TabNavigator}
