@@ -10,6 +10,7 @@ import {
 } from '../../components/garden/gathering_creature';
 import {useGrassColors} from '../../components/garden/use_grass';
 import {SearchHeader} from '../../components/header/search_header';
+import {KeyboardSpacer} from '../../components/keyboard/keyboard_spacer';
 import {WhistleSprite} from '../../components/sprites/whistle_icon';
 import {t} from '../../i18n';
 import {useStore} from '../../stores/context';
@@ -76,6 +77,7 @@ export const WhistleSearchScreen = observer(function WhistleSearchScreen() {
           />
         </AnimationClock>
       )}
+      <KeyboardSpacer />
     </View>
   );
 });
