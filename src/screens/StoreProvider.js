@@ -1,5 +1,5 @@
 import {useCallback, useEffect, useState} from 'react';
-import {ActivityIndicator} from 'react-native';
+import {ActivityIndicator, View} from 'react-native';
 import {t} from '../i18n';
 import {UnsupportedFormatError} from '../storage/format_version';
 import {StoreContext} from '../stores/context';
@@ -37,16 +37,22 @@ export function StoreProvider({loadStore, children}) {
   }
   if (!result.store) {
     return (
-      <ActivityIndicator
+      <View
+        accessible
+        role="progressbar"
         aria-label={t('common.loading')}
-        color={colors.accent}
-        style={styles.loading}
-      />
+        style={styles.loading}>
+        <ActivityIndicator aria-hidden color={colors.accent} />
+      </View>
     );
   }
   return <StoreContext value={result.store}>{children}</StoreContext>;
 }
 
 const useStyles = createStylesHook(colors => ({
-  loading: {flex: 1, backgroundColor: colors.background},
+  loading: {
+    flex: 1,
+    justifyContent: 'center',
+    backgroundColor: colors.background,
+  },
 }));

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import {observer} from 'mobx-react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Row} from '../../components/cells/row';
 import {Section} from '../../components/cells/section';
 import {AppText} from '../../components/controls/app_text';
@@ -17,11 +17,18 @@ import {t} from '../../i18n';
 import {useStore} from '../../stores/context';
 import {SPACING} from '../../theme';
 
+// Above this, a third of a small screen is narrower than a species' name.
+const MAX_THREE_COLUMN_FONT_SCALE = 1.3;
+
 const SpeciesCell = observer(function SpeciesCell({species}) {
   const record = useStore().fieldGuideStore.metSpecies.get(species);
   const {stage, palette} = record ?? {stage: 'grown', palette: 0};
+  const isWide = useWindowDimensions().fontScale > MAX_THREE_COLUMN_FONT_SCALE;
   return (
-    <View accessible style={styles.cell}>
+    <View
+      accessible
+      testID={species}
+      style={[styles.cell, isWide && styles.wideCell]}>
       <CreatureSprite
         appearance={{species, stage, palette, outfitId: null}}
         size={76}
@@ -96,6 +103,7 @@ export const FieldGuideScreen = observer(function FieldGuideScreen() {
 
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', paddingVertical: SPACING.sm},
-  cell: {width: '33.33%', alignItems: 'center', paddingVertical: SPACING.xs},
+  cell: {width: '33.33%', alignItems: 'center', padding: SPACING.xs},
+  wideCell: {width: '50%'},
   centered: {textAlign: 'center'},
 });
