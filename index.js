@@ -1,4 +1,5 @@
 import {registerRootComponent} from 'expo';
+import {useState} from 'react';
 import {createApiClient} from './src/api/client';
 import {setLanguage} from './src/i18n';
 import {appState} from './src/platform/app_state';
@@ -10,7 +11,7 @@ import {dialogs} from './src/platform/dialogs';
 import {documents} from './src/platform/documents';
 import {haptics} from './src/platform/haptics';
 import {keychain} from './src/platform/keychain';
-import {links} from './src/platform/links';
+import {links, resetInitialUrl} from './src/platform/links';
 import {getDeviceLocale} from './src/platform/locale';
 import {location} from './src/platform/location';
 import {MenuView} from './src/platform/menu_view';
@@ -20,9 +21,6 @@ import {generateId, sodium} from './src/platform/sodium';
 import {storage} from './src/platform/storage';
 import {App} from './src/screens/App';
 import {createStoreLoader} from './src/stores/RootStore';
-
-const locale = getDeviceLocale();
-setLanguage(locale.language, locale);
 
 const loadStore = createStoreLoader({
   api: createApiClient(),
@@ -43,9 +41,24 @@ const loadStore = createStoreLoader({
   views: {DateTimePicker, MenuView},
 });
 
+function applyDeviceLocale() {
+  const locale = getDeviceLocale();
+  setLanguage(locale.language, locale);
+}
+
+// The process outlives a root view: Android, for one, mounts another for each
+// new activity, such as after a change of language.
+function prepareRootView() {
+  applyDeviceLocale();
+  resetInitialUrl();
+}
+
 function PhoneApp() {
+  // Unlike an effect, a state initializer runs before the children render.
+  useState(prepareRootView);
   return <App loadStore={loadStore} />;
 }
 
+applyDeviceLocale();
 registerBackgroundHandlers(loadStore);
 registerRootComponent(PhoneApp);

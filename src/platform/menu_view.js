@@ -10,15 +10,20 @@ function buildNativeAction({title, isDestructive, isSelected}, index) {
   };
 }
 
+/**
+ * The native view is the accessibility element, because on iOS it hides its
+ * children from VoiceOver. Unlike View, it does not convert `aria-*` props.
+ */
 export function MenuView({label, actions, style, children}) {
   return (
     <NativeMenuView
+      accessible
+      accessibilityRole="button"
+      accessibilityLabel={label}
       actions={actions.map(buildNativeAction)}
       themeVariant={useColorScheme()}
       onPressAction={({nativeEvent}) => actions[nativeEvent.event].onPress()}>
-      <View accessible role="button" aria-label={label} style={style}>
-        {children}
-      </View>
+      <View style={style}>{children}</View>
     </NativeMenuView>
   );
 }
