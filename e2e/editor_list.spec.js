@@ -148,6 +148,27 @@ test('suggestions take no height from the rows', async ({page}) => {
   );
 });
 
+for (const [buttonName, name] of [
+  ['Staples', 'Staples'],
+  ['Add time', 'Time reminder'],
+]) {
+  test(`two presses on "${buttonName}" open one sheet`, async ({page}) => {
+    await openNewNote(page, 'List');
+    const button = await getButton(page, buttonName).elementHandle();
+    const heading = page.getByRole('heading', {name});
+    await button.click();
+    await heading.waitFor();
+
+    await button.dispatchEvent('click');
+    await page
+      .getByRole('button', {name: /^(Done|Cancel)$/})
+      .last()
+      .click();
+
+    await expect(heading).toHaveCount(0);
+  });
+}
+
 test('the Staples sheet is accessible', async ({page}) => {
   await openNewNote(page, 'List');
   await typeItems(page, ['milk']);

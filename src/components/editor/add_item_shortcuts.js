@@ -3,8 +3,7 @@ import Star from 'lucide-react-native/icons/star';
 import {untracked} from 'mobx';
 import {observer} from 'mobx-react';
 import {useRef} from 'react';
-import {Keyboard, ScrollView, useWindowDimensions} from 'react-native';
-import {SheetManager} from 'react-native-actions-sheet';
+import {ScrollView, useWindowDimensions} from 'react-native';
 import {buildSuggestionIndex, findSuggestions} from '../../domain/suggestions';
 import {t} from '../../i18n';
 import {useStore} from '../../stores/context';
@@ -13,6 +12,7 @@ import {Button} from '../controls/button';
 import {Chip} from '../controls/chip';
 import {IconButton} from '../controls/icon_button';
 import {useFieldTracker} from '../keyboard/FieldTracker';
+import {showSheet} from '../sheets/show_sheet';
 import {useList} from './list_context';
 
 const MAX_SOURCE_LIST_COUNT = 200;
@@ -88,9 +88,9 @@ function StaplesButton() {
   const {listEditor} = useList();
 
   function showStaples() {
-    Keyboard.dismiss();
-    SheetManager.show('staples', {
-      payload: {listEditor, onEdit: () => navigation.navigate('Staples')},
+    showSheet('staples', {
+      listEditor,
+      onEdit: () => navigation.navigate('Staples'),
     });
   }
 

@@ -1,10 +1,16 @@
+import X from 'lucide-react-native/icons/x';
 import {StyleSheet, View} from 'react-native';
 import {t} from '../../i18n';
 import {createStylesHook, SPACING} from '../../theme';
-import {Banner} from '../controls/banner';
+import {useAnnouncement} from '../../utils/use_announcement';
+import {AppText} from '../controls/app_text';
 import {Button} from '../controls/button';
+import {IconButton} from '../controls/icon_button';
 import {EditorInput} from '../keyboard/editor_input';
 import {BODY_LINE_HEIGHT} from './text_content';
+
+// The hint does not scroll, so at 200% it would leave the text no height.
+const HINT_FONT_SCALE_LIMIT = 1.4;
 
 /**
  * Covers the editor with the note's whole text, so that a selection can span
@@ -12,9 +18,19 @@ import {BODY_LINE_HEIGHT} from './text_content';
  */
 export function RangeSelector({range, onCopy, onCancel}) {
   const styles = useStyles();
+  const hint = t('editor.copy.rangeHint');
+  useAnnouncement(hint);
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>
-      <Banner message={t('editor.copy.rangeHint')} />
+      <View style={styles.header}>
+        <AppText
+          variant="caption"
+          maxFontSizeMultiplier={HINT_FONT_SCALE_LIMIT}
+          style={styles.filling}>
+          {hint}
+        </AppText>
+        <IconButton icon={X} label={t('common.cancel')} onPress={onCancel} />
+      </View>
       {/* Android cannot select in an input that is not editable. This one has
           no keyboard and no `onChangeText`, so any change is reverted. */}
       <EditorInput
@@ -30,20 +46,26 @@ export function RangeSelector({range, onCopy, onCancel}) {
         style={styles.text}
         getText={() => range.text}
       />
-      <View style={styles.buttons}>
-        <Button label={t('common.cancel')} variant="plain" onPress={onCancel} />
-        <Button
-          label={t('editor.copy.copySelection')}
-          style={styles.copyButton}
-          onPress={onCopy}
-        />
-      </View>
+      <Button
+        label={t('editor.copy.copySelection')}
+        isCompact
+        style={styles.copyButton}
+        onPress={onCopy}
+      />
     </View>
   );
 }
 
 const useStyles = createStylesHook(colors => ({
   overlay: {backgroundColor: colors.paper},
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.xl,
+    paddingRight: SPACING.xs,
+    paddingVertical: SPACING.sm,
+    backgroundColor: colors.accentSoft,
+  },
   filling: {flex: 1},
   text: {
     flex: 1,
@@ -51,12 +73,5 @@ const useStyles = createStylesHook(colors => ({
     paddingHorizontal: SPACING.xl,
     paddingVertical: SPACING.lg,
   },
-  buttons: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    gap: SPACING.xs,
-    padding: SPACING.md,
-  },
-  copyButton: {flexGrow: 1, flexShrink: 1},
+  copyButton: {margin: SPACING.sm, paddingHorizontal: 0},
 }));

@@ -9,8 +9,7 @@ import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import {computed} from 'mobx';
 import {observer} from 'mobx-react';
 import {useMemo, useState} from 'react';
-import {Keyboard, ScrollView, StyleSheet, View} from 'react-native';
-import {SheetManager} from 'react-native-actions-sheet';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {getLocalDay, getLocalTime} from '../../domain/dates';
 import {
   hasSameSchedule,
@@ -25,6 +24,7 @@ import {formatDateTime, formatDayRange, formatTime} from '../../i18n/dates';
 import {useStore} from '../../stores/context';
 import {SPACING} from '../../theme';
 import {Chip} from '../controls/chip';
+import {showSheet} from '../sheets/show_sheet';
 import {ScheduleWarning} from './schedule_warning';
 import {useToday} from './use_today';
 
@@ -126,8 +126,7 @@ export const ScheduleChips = observer(function ScheduleChips({noteId}) {
   };
 
   async function openSheet({sheetId, permissionNames}) {
-    Keyboard.dismiss();
-    await SheetManager.show(sheetId, {payload: {noteId}});
+    await showSheet(sheetId, {noteId});
     setAttemptedNames(permissionNames);
   }
 
