@@ -1,6 +1,6 @@
 import {expect} from '@playwright/test';
-import {listAccessibilityFaults} from './accessibility';
 import {
+  expectAccessibleScreen,
   getCheckbox,
   getField,
   getRowTexts,
@@ -176,10 +176,20 @@ test('the Staples sheet is accessible', async ({page}) => {
 
   await getButton(page, 'Staples').click();
 
-  for (const colorScheme of ['light', 'dark']) {
-    await page.emulateMedia({colorScheme});
-    await expect.poll(() => listAccessibilityFaults(page)).toEqual([]);
-  }
+  await expectAccessibleScreen(page);
+});
+
+test('the trash is accessible', async ({page}) => {
+  await openNewNote(page, 'List');
+  await typeItems(page, ['milk']);
+  await selectMenuItem(page, 'Note options', 'Delete note');
+  await getButton(page, 'Delete').click();
+
+  await getButton(page, 'Settings').click();
+  await page.getByRole('button', {name: /^Trash/}).click();
+
+  await expect(getButton(page, 'Restore milk')).toBeVisible();
+  await expectAccessibleScreen(page);
 });
 
 test('confirming a conversion does not submit the item', async ({page}) => {

@@ -1,3 +1,5 @@
+import {expect} from '@playwright/test';
+import {listAccessibilityFaults} from './accessibility';
 import {getCenter, openPreview, startNote} from './preview';
 
 export function getField(page, name) {
@@ -31,4 +33,17 @@ export async function startDrag(page, locator, {x = 0, y = 0}) {
   await page.mouse.move(center.x, center.y);
   await page.mouse.down();
   await page.mouse.move(center.x + x, center.y + y, {steps: 20});
+}
+
+/** Checks the current screen or sheet in light and dark mode. */
+export async function expectAccessibleScreen(page) {
+  // react-native-actions-sheet has no prop that names its Modal.
+  const listFaults = async () =>
+    (await listAccessibilityFaults(page)).filter(
+      fault => !fault.startsWith('aria-dialog-name'),
+    );
+  for (const colorScheme of ['light', 'dark']) {
+    await page.emulateMedia({colorScheme});
+    await expect.poll(listFaults).toEqual([]);
+  }
 }

@@ -1,5 +1,11 @@
 import {expect} from '@playwright/test';
-import {getField, openNewNote, pasteText, startDrag} from './editor_page';
+import {
+  expectAccessibleScreen,
+  getField,
+  openNewNote,
+  pasteText,
+  startDrag,
+} from './editor_page';
 import {getButton, test} from './preview';
 
 const FULL_TILT = 60;
@@ -73,6 +79,16 @@ test('a double tap and a tilt select by the amount tilted', async ({page}) => {
   await page.mouse.up();
 
   expect(await getSelectedText(body)).toBe('48210');
+});
+
+test('range selection is accessible', async ({page}) => {
+  await writeNote(page, 'Door code 48210');
+
+  await startDrag(page, getButton(page, 'Copy'), {});
+  await getField(page, 'Text to copy').waitFor();
+  await page.mouse.up();
+
+  await expectAccessibleScreen(page);
 });
 
 test('a long press on Copy copies a range set with the stick', async ({

@@ -1,5 +1,5 @@
 import {expect} from '@playwright/test';
-import {listAccessibilityFaults} from './accessibility';
+import {expectAccessibleScreen} from './editor_page';
 import {
   dragPointer,
   getButton,
@@ -114,9 +114,6 @@ for (const [form, names] of Object.entries(BUTTON_NAMES_BY_FORM)) {
       await getButton(page, name).click();
     }
 
-    for (const colorScheme of ['light', 'dark']) {
-      await page.emulateMedia({colorScheme});
-      await expect.poll(() => listAccessibilityFaults(page)).toEqual([]);
-    }
+    await expectAccessibleScreen(page);
   });
 }

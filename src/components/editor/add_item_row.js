@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import {StyleSheet, View} from 'react-native';
 import {t} from '../../i18n';
-import {createStylesHook, SPACING} from '../../theme';
+import {createStylesHook, MIN_TOUCH_SIZE, SPACING} from '../../theme';
 import {IconButton} from '../controls/icon_button';
 import {EditorInput} from '../keyboard/editor_input';
 import {useFieldTracker} from '../keyboard/FieldTracker';
@@ -63,5 +63,9 @@ const useStyles = createStylesHook(colors => ({
     paddingLeft: SPACING.xl,
   },
   field: {flex: 1, marginRight: SPACING.sm},
-  input: {maxHeight: 2 * ROW_MIN_HEIGHT, paddingVertical: SPACING.lg},
+  input: {
+    minHeight: MIN_TOUCH_SIZE,
+    maxHeight: 2 * ROW_MIN_HEIGHT,
+    paddingVertical: SPACING.md,
+  },
 }));
