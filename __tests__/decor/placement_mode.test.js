@@ -24,6 +24,12 @@ async function placeItem(user, itemName, tileName = 'Grass, row 1, column 1') {
   await user.press(screen.getByLabelText(tileName));
 }
 
+/** Calls `changeState`, and waits for the frame in which a new map sets state. */
+async function remountMap(changeState) {
+  await act(async () => changeState());
+  await act(() => new Promise(resolve => requestAnimationFrame(resolve)));
+}
+
 test('buttons alone place, move and rotate an item', async () => {
   const {store, user} = await renderPlacementMode();
 
@@ -104,14 +110,14 @@ test('Android’s back button ends placement mode', async () => {
   platform.restore();
   const [, handleBackPress] = addListener.mock.lastCall;
 
-  await act(async () => handleBackPress());
+  await remountMap(handleBackPress);
 
   expect(screen.getByRole('button', {name: 'Add a note'})).toBeOnTheScreen();
 });
 
 test('after a switch of garden, items go to the garden in view', async () => {
   const {store, user} = await renderPlacementMode();
-  await act(async () => store.decorStore.addGarden('Work'));
+  await remountMap(() => store.decorStore.addGarden('Work'));
 
   await placeItem(user, 'Bench');
 

@@ -3,7 +3,7 @@ import {cleanGardenName, findGardenNameError} from '../../domain/garden_names';
 import {buildGarden} from '../../domain/gardens';
 
 // Moving a large garden's notes in one task would block input for seconds.
-const CHUNK_NOTE_COUNT = 100;
+const CHUNK_NOTE_COUNT = 250;
 
 /** DecorStore's actions on whole gardens. */
 export function createGardenActions(self) {
