@@ -150,9 +150,7 @@ describe('a closed garden with results', () => {
     expect(screen.getByText('This garden has closed.')).toBeOnTheScreen();
     expect(screen.queryByRole('button', {name: 'Remove'})).toBeNull();
 
-    await user.press(
-      screen.getAllByRole('button', {name: 'Keep results as a note'})[0],
-    );
+    await pressButton(user, 'Keep results');
 
     expect(store.noteStore.activeNotes).toHaveLength(1);
   });

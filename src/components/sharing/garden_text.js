@@ -57,11 +57,15 @@ export function describeMarks(textsByMark) {
     .join('\n');
 }
 
+// Both ends take the format of the single days that are listed beside them.
+function formatRange({startDay, endDay}) {
+  const [start, end] = [startDay, endDay].map(day => formatDayRange(day));
+  return startDay === endDay ? start : t('sharing.range', {start, end});
+}
+
 function describeAvailability({days}, {marks}) {
   const listMarkedDays = mark =>
-    listMarkedRanges(days, marks, mark).map(({startDay, endDay}) =>
-      formatDayRange(startDay, endDay),
-    );
+    listMarkedRanges(days, marks, mark).map(formatRange);
   return (
     describeMarks({
       yes: listMarkedDays('yes'),

@@ -21,7 +21,11 @@ export const StatusBanner = observer(function StatusBanner({garden}) {
       <Banner
         icon={DoorClosed}
         message={getErrorTitle('gone')}
-        actionLabel={keepAction?.title ?? t('sharing.confirm.remove.action')}
+        actionLabel={t(
+          keepAction
+            ? 'sharing.results.keepShort'
+            : 'sharing.confirm.remove.action',
+        )}
         onAction={(keepAction ?? deleteAction).onPress}
       />
     );

@@ -1,4 +1,4 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {t} from '../../../i18n';
 import {DISABLED_OPACITY} from '../../../theme';
 import {TextField} from '../../controls/text_field';
@@ -17,15 +17,18 @@ import {OptionList} from './option_list';
 /** Edits the draft's field `name`. `form` is an AnswerFormState. */
 export function DraftField({form, name, errorName = name, ...props}) {
   return (
-    <TextField
-      label={t(`sharing.answer.${name}`)}
-      initialText={form.draft[name]}
-      error={describeFieldError(form.errors[errorName])}
-      readOnly={form.disabled}
-      style={form.disabled && styles.disabled}
-      onChangeText={text => form.onEdit({[name]: text})}
-      {...props}
-    />
+    <View
+      aria-disabled={form.disabled}
+      style={form.disabled && styles.disabled}>
+      <TextField
+        label={t(`sharing.answer.${name}`)}
+        initialText={form.draft[name]}
+        error={describeFieldError(form.errors[errorName])}
+        readOnly={form.disabled}
+        onChangeText={text => form.onEdit({[name]: text})}
+        {...props}
+      />
+    </View>
   );
 }
 
