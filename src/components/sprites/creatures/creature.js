@@ -25,7 +25,7 @@ import {POND_ANIMALS} from './pond_animals';
  */
 
 /** @type {Object<string, SpeciesArt>} */
-export const SPECIES_ART = {
+const SPECIES_ART = {
   ...MAMMALS,
   ...POND_ANIMALS,
   ...PLANTS,

@@ -49,7 +49,7 @@ export function drawEasel(rotation) {
   ];
 }
 
-export function drawPlaceholderPicture(rotation) {
+function drawPlaceholderPicture(rotation) {
   const {x, y, width, height} = getPhotoWindow(rotation);
   const hills = [
     drawPatch('M0 0L10 0L10 10L0 10Z', '#CDEDFB'),
