@@ -103,7 +103,7 @@ export const FieldGuideScreen = observer(function FieldGuideScreen() {
 
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', paddingVertical: SPACING.sm},
-  cell: {width: '33.33%', alignItems: 'center', padding: SPACING.xs},
-  wideCell: {width: '50%'},
+  cell: {width: '33.33%', alignItems: 'center', paddingVertical: SPACING.xs},
+  wideCell: {width: '50%', paddingHorizontal: SPACING.xs},
   centered: {textAlign: 'center'},
 });
