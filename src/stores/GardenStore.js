@@ -1,4 +1,4 @@
-import {createAtom} from 'mobx';
+import {computed, createAtom} from 'mobx';
 import {getEnv, getRoot, types} from 'mobx-state-tree';
 import {
   buildGarden,
@@ -49,9 +49,18 @@ export const GardenStore = types
       return tileIndexes.get(gardenId);
     }
 
-    function observeTileIndex(gardenId) {
-      layoutAtom.reportObserved();
-      return getTileIndex(gardenId);
+    /** An observer reruns only if the result of `query(tileIndex)` changes. */
+    function queryTileIndex(gardenId, query) {
+      return computed(() => {
+        layoutAtom.reportObserved();
+        return query(getTileIndex(gardenId));
+      }).get();
+    }
+
+    function getOccupantId(type, position) {
+      return queryTileIndex(position.gardenId, tileIndex =>
+        tileIndex.getOccupantId(type, position),
+      );
     }
 
     function moveOccupant(type, previousRecord, record) {
@@ -124,15 +133,15 @@ export const GardenStore = types
           return self.gardens.get(gardenId)?.name || t('garden.defaultName');
         },
         countNotes(gardenId) {
-          return observeTileIndex(gardenId).countOccupants('note');
+          return queryTileIndex(gardenId, tileIndex =>
+            tileIndex.countOccupants('note'),
+          );
         },
         getNoteIdAt(position) {
-          const tileIndex = observeTileIndex(position.gardenId);
-          return tileIndex.getOccupantId('note', position);
+          return getOccupantId('note', position);
         },
         getPlacementAt(position) {
-          const tileIndex = observeTileIndex(position.gardenId);
-          const placementId = tileIndex.getOccupantId('placement', position);
+          const placementId = getOccupantId('placement', position);
           return placementId && self.placements.get(placementId);
         },
         /** A landmark shows once it is earned, unless its site is in use. */
@@ -153,7 +162,9 @@ export const GardenStore = types
           return (
             garden !== undefined &&
             containsTile(garden, position) &&
-            !observeTileIndex(garden.id).isOccupied(position) &&
+            !queryTileIndex(garden.id, tileIndex =>
+              tileIndex.isOccupied(position),
+            ) &&
             self.getLandmarkAt(position) === null
           );
         },
@@ -195,8 +206,11 @@ export const GardenStore = types
         allocateTile(record) {
           const {id, gardenId, tileX, tileY} = record;
           const garden = self.gardens.get(gardenId) ?? self.currentGarden;
+          const tileIndex = getTileIndex(garden.id);
           const occupantId =
-            self.getNoteIdAt(record) ?? self.getPlacementAt(record)?.id ?? id;
+            tileIndex.getOccupantId('note', record) ??
+            tileIndex.getOccupantId('placement', record) ??
+            id;
           if (
             garden.id === gardenId &&
             containsTile(garden, record) &&
@@ -204,7 +218,7 @@ export const GardenStore = types
           ) {
             return {gardenId, tileX, tileY};
           }
-          const tile = getTileIndex(garden.id).findSpawnTile();
+          const tile = tileIndex.findSpawnTile();
           self.putGarden(growGarden(garden, tile));
           return {gardenId: garden.id, ...tile};
         },

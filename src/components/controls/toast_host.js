@@ -13,7 +13,9 @@ const DURATION_PER_CHARACTER_MS = 80;
 const ACTION_DURATION_MS = 7000;
 
 // Clears a screen's bottom bar and the controls above it.
-const BOTTOM_OFFSET = 196;
+const BOTTOM_OFFSET = 168;
+// With the keyboard open, the editor hides the topmost of those controls.
+const KEYBOARD_BOTTOM_OFFSET = 116;
 
 function getDuration({message, onAction}) {
   return onAction
@@ -46,16 +48,14 @@ export const ToastHost = observer(function ToastHost() {
 
   return (
     <KeyboardStickyView
-      offset={{opened: insets.bottom}}
+      offset={{opened: insets.bottom + BOTTOM_OFFSET - KEYBOARD_BOTTOM_OFFSET}}
       style={[styles.layer, {bottom: insets.bottom + BOTTOM_OFFSET}]}>
       <View style={styles.toast}>
-        <AppText
-          variant="label"
-          color="onToast"
-          role="alert"
-          style={styles.message}>
-          {toast.message}
-        </AppText>
+        <View style={styles.message}>
+          <AppText variant="label" color="onToast" role="alert">
+            {toast.message}
+          </AppText>
+        </View>
         {toast.onAction && (
           <Touchable style={styles.action} onPress={runAction}>
             <AppText variant="label" color="toastAction">
@@ -87,6 +87,6 @@ const useStyles = createStylesHook(colors => ({
     boxShadow: FLOATING_SHADOW,
     pointerEvents: 'box-none',
   },
-  message: {flexShrink: 1, paddingVertical: SPACING.md},
+  message: {flexShrink: 1, paddingVertical: SPACING.md, pointerEvents: 'none'},
   action: {justifyContent: 'center'},
 }));
