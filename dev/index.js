@@ -8,6 +8,7 @@ import {App} from '../src/screens/App';
 import {createStoreLoader} from '../src/stores/RootStore';
 import {createBackupServices} from './backup/services';
 import {createDecorServices} from './decor/services';
+import {labelDialogs} from './dialog_labels';
 import {createDialogs, DialogOverlay} from './dialogs';
 import {MenuView} from './menu_view';
 import {suppressClicksAfterDrags} from './mouse_drags';
@@ -62,5 +63,6 @@ async function startPreview() {
   });
 }
 
+labelDialogs();
 suppressClicksAfterDrags();
 startPreview();

@@ -147,12 +147,6 @@ test('a frame’s photo survives a reload', async ({page}) => {
   await expect(photo).toHaveJSProperty('naturalWidth', 512);
 });
 
-// The sheet library cannot label the dialog element that only the web has.
-async function listAppFaults(page) {
-  const faults = await listAccessibilityFaults(page);
-  return faults.filter(fault => !fault.startsWith('aria-dialog-name'));
-}
-
 const OPENERS_BY_STATE = {
   'placement mode': openWithBench,
   'a frame’s sheet': async page => {
@@ -181,7 +175,7 @@ for (const colorScheme of ['light', 'dark']) {
       test(`${name} is accessible`, async ({page}) => {
         await openState(page);
 
-        await expect.poll(() => listAppFaults(page)).toEqual([]);
+        await expect.poll(() => listAccessibilityFaults(page)).toEqual([]);
       });
     }
   });

@@ -37,13 +37,8 @@ export async function startDrag(page, locator, {x = 0, y = 0}) {
 
 /** Checks the current screen or sheet in light and dark mode. */
 export async function expectAccessibleScreen(page) {
-  // react-native-actions-sheet has no prop that names its Modal.
-  const listFaults = async () =>
-    (await listAccessibilityFaults(page)).filter(
-      fault => !fault.startsWith('aria-dialog-name'),
-    );
   for (const colorScheme of ['light', 'dark']) {
     await page.emulateMedia({colorScheme});
-    await expect.poll(listFaults).toEqual([]);
+    await expect.poll(() => listAccessibilityFaults(page)).toEqual([]);
   }
 }

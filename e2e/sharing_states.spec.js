@@ -9,14 +9,8 @@ import {
 } from './preview';
 import {copyLink} from './sharing/phones';
 
-// react-native-actions-sheet passes no label on to its Modal.
-async function listAppFaults(page) {
-  const faults = await listAccessibilityFaults(page);
-  return faults.filter(fault => !fault.startsWith('aria-dialog-name'));
-}
-
 function expectNoFaults(page) {
-  return expect.poll(() => listAppFaults(page)).toEqual([]);
+  return expect.poll(() => listAccessibilityFaults(page)).toEqual([]);
 }
 
 function openLink(page, url) {

@@ -27,6 +27,7 @@ export function Banner({
           label={actionLabel}
           variant="plain"
           isCompact
+          style={styles.action}
           onPress={onAction}
         />
       )}
@@ -48,6 +49,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
   },
+  action: {flexShrink: 1},
   inline: {borderRadius: RADIUS.md},
   message: {
     flexGrow: 1,

@@ -1,8 +1,8 @@
 import {observer} from 'mobx-react';
-import {SheetManager} from 'react-native-actions-sheet';
 import {t} from '../../i18n';
 import {useStore} from '../../stores/context';
 import {Touchable} from '../controls/touchable';
+import {showSheet} from '../sheets/show_sheet';
 import {PlacementSprite} from './placement_sprite';
 
 /** A frame that opens the sheet in which its photo is shown and chosen. */
@@ -20,7 +20,7 @@ export const PhotoFrameButton = observer(function PhotoFrameButton({
       )}
       style={style}
       onPress={() => {
-        SheetManager.show('PhotoFrame', {payload: {placementId: frame.id}});
+        showSheet('PhotoFrame', {placementId: frame.id});
       }}>
       <PlacementSprite placement={frame} size={size} />
     </Touchable>

@@ -1,7 +1,7 @@
-import {SheetManager} from 'react-native-actions-sheet';
 import {CROWN_IDS} from '../../domain/items';
 import {t} from '../../i18n';
 import {useStore} from '../../stores/context';
+import {showSheet} from '../sheets/show_sheet';
 
 /**
  * Returns the menu actions for a note's creature; call it in an observer. It
@@ -17,7 +17,7 @@ export function useCreatureActions(noteId) {
     return {
       title,
       onPress() {
-        SheetManager.show(sheetId, {payload: {noteId}});
+        showSheet(sheetId, {noteId});
       },
     };
   }

@@ -1,11 +1,11 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import {observer} from 'mobx-react';
 import {StyleSheet, View} from 'react-native';
-import {SheetManager} from 'react-native-actions-sheet';
 import {t} from '../../i18n';
 import {useStore} from '../../stores/context';
 import {IconButton} from '../controls/icon_button';
 import {Menu} from '../controls/menu';
+import {showSheet} from '../sheets/show_sheet';
 import {useGardenActions} from './use_garden_actions';
 
 export const GardenHeaderActions = observer(function GardenHeaderActions({
@@ -19,9 +19,7 @@ export const GardenHeaderActions = observer(function GardenHeaderActions({
         <IconButton
           icon={UserPlus}
           label={t('sharing.invite.title')}
-          onPress={() =>
-            SheetManager.show('invite', {payload: {gardenId: garden.id}})
-          }
+          onPress={() => showSheet('invite', {gardenId: garden.id})}
         />
       )}
       <Menu

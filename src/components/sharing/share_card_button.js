@@ -1,14 +1,12 @@
 import Share from 'lucide-react-native/icons/share';
 import {memo} from 'react';
-import {Keyboard} from 'react-native';
-import {SheetManager} from 'react-native-actions-sheet';
 import {t} from '../../i18n';
 import {IconButton} from '../controls/icon_button';
+import {showSheet} from '../sheets/show_sheet';
 
 export const ShareCardButton = memo(function ShareCardButton({noteId}) {
   function showSheet() {
-    Keyboard.dismiss();
-    SheetManager.show('shareCard', {payload: {noteId}});
+    showSheet('shareCard', {noteId});
   }
   return (
     <IconButton

@@ -1,7 +1,6 @@
 import {observer} from 'mobx-react';
 import {useCallback, useEffect, useMemo, useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {SheetManager} from 'react-native-actions-sheet';
 import {getFenceConnections} from '../../domain/placements';
 import {LANDMARK_SIZE_TILES} from '../../domain/scenery';
 import {SharedScene} from '../../domain/SharedScene';
@@ -12,6 +11,7 @@ import {scrollToTile, TILE_SIZE, useMapCamera} from '../garden/map_camera';
 import {MapCreature} from '../garden/map_creature';
 import {TileMap} from '../garden/tile_map';
 import {TileSlot} from '../garden/tile_slot';
+import {showSheet} from '../sheets/show_sheet';
 import {ItemSprite} from '../sprites/item_sprite';
 import {LandmarkSprite} from '../sprites/landmark_sprite';
 import {describeAppearance} from './garden_text';
@@ -32,8 +32,7 @@ function NamedCreature({name, appearance, ...props}) {
 
 function ResidentCreature({scene, creature}) {
   const {note, dateStart, dateEnd, tileX, tileY} = creature;
-  const showNote = () =>
-    SheetManager.show('sharedNote', {payload: {note, appearance: creature}});
+  const showNote = () => showSheet('sharedNote', {note, appearance: creature});
   return (
     <>
       <NamedCreature
@@ -60,7 +59,7 @@ function GuestCreature({gardenId, response}) {
       appearance={response.answer.appearance}
       name={response.answer.name}
       seed={response.id}
-      onPress={() => SheetManager.show('response', {payload})}
+      onPress={() => showSheet('response', payload)}
     />
   );
 }

@@ -1,13 +1,11 @@
 import {untracked} from 'mobx';
 import {useMemo} from 'react';
-import {Keyboard} from 'react-native';
-import {SheetManager} from 'react-native-actions-sheet';
 import {t} from '../../i18n';
 import {useStore} from '../../stores/context';
+import {showSheet} from '../sheets/show_sheet';
 
 export function showFamilyListSheet(noteId) {
-  Keyboard.dismiss();
-  SheetManager.show('familyList', {payload: {noteId}});
+  showSheet('familyList', {noteId});
 }
 
 /** Returns the MenuActions that a list note offers for its family list. */

@@ -1,11 +1,11 @@
 import {FlashList} from '@shopify/flash-list';
 import {observer} from 'mobx-react';
 import {StyleSheet} from 'react-native';
-import {SheetManager} from 'react-native-actions-sheet';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {NoteRow} from '../../components/cells/note_row';
 import {Banner} from '../../components/controls/banner';
 import {Button} from '../../components/controls/button';
+import {showSheet} from '../../components/sheets/show_sheet';
 import {buildCard} from '../../domain/shared_content';
 import {t} from '../../i18n';
 import {formatDayRange} from '../../i18n/dates';
@@ -18,9 +18,7 @@ function renderNote({item: note}) {
       note={note}
       subtitle={note.dateStart && formatDayRange(note.dateStart, note.dateEnd)}
       hasChevron
-      onPress={() =>
-        SheetManager.show('sharedNote', {payload: buildCard(note)})
-      }
+      onPress={() => showSheet('sharedNote', buildCard(note))}
     />
   );
 }

@@ -3,13 +3,13 @@ import Plus from 'lucide-react-native/icons/plus';
 import {observer} from 'mobx-react';
 import {useLayoutEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {SheetManager} from 'react-native-actions-sheet';
 import {Section} from '../../components/cells/section';
 import {Button} from '../../components/controls/button';
 import {EmptyState} from '../../components/controls/empty_state';
 import {ScrollScreen} from '../../components/controls/scroll_screen';
 import {GardenRow} from '../../components/sharing/garden_row';
 import {useOpenLink} from '../../components/sharing/use_open_link';
+import {showSheet} from '../../components/sheets/show_sheet';
 import {CreatureSprite} from '../../components/sprites/creature_sprite';
 import {t} from '../../i18n';
 import {useServices, useStore} from '../../stores/context';
@@ -69,7 +69,7 @@ export const SharedGardensScreen = observer(function SharedGardensScreen({
   // The user may refuse access to the clipboard; the field works without it.
   async function pasteLink() {
     if (!openLink(await clipboard.getText().catch(() => ''))) {
-      SheetManager.show('pasteLink');
+      showSheet('pasteLink');
     }
   }
 

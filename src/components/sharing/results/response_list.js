@@ -1,8 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import {SheetManager} from 'react-native-actions-sheet';
 import {CAPACITIES} from '../../../domain/shared_gardens';
 import {t} from '../../../i18n';
 import {Row} from '../../cells/row';
+import {showSheet} from '../../sheets/show_sheet';
 import {CreatureSprite} from '../../sprites/creature_sprite';
 import {summarizeAnswer} from '../garden_text';
 import {PagedSection} from './paged_section';
@@ -29,9 +29,7 @@ export function ResponseList({gardenId, survey, capacity, responses}) {
       <Row
         key={response.id}
         numberOfLines={3}
-        onPress={() =>
-          SheetManager.show('response', {payload: {gardenId, response}})
-        }
+        onPress={() => showSheet('response', {gardenId, response})}
         {...getRowProps(survey, response.answer)}
       />
     );
