@@ -17,6 +17,28 @@ const FORBIDDEN_LAYERS = {
 };
 
 const HERMES_MESSAGE = 'Hermes does not implement this.';
+const MISSING_HERMES_GLOBALS = [
+  'Atomics',
+  'FinalizationRegistry',
+  'Iterator',
+  'SharedArrayBuffer',
+  'WebAssembly',
+  'Worker',
+];
+const MISSING_HERMES_PROPERTIES = [
+  {object: 'Array', property: 'fromAsync'},
+  {object: 'Intl', property: 'ListFormat'},
+  {object: 'Intl', property: 'Locale'},
+  {object: 'Intl', property: 'RelativeTimeFormat'},
+  {object: 'Intl', property: 'Segmenter'},
+  {object: 'Map', property: 'groupBy'},
+  {object: 'Math', property: 'sumPrecise'},
+  {object: 'Object', property: 'groupBy'},
+  {object: 'RegExp', property: 'escape'},
+  {object: 'Uint8Array', property: 'fromBase64'},
+  {property: 'toBase64'},
+  {property: 'toSorted'},
+];
 
 function buildLayerOverride([layer, forbiddenLayers]) {
   const group = [...forbiddenLayers, 'dev', 'test'].map(
@@ -65,17 +87,17 @@ module.exports = {
         'no-console': 'error',
         'no-restricted-properties': [
           'error',
-          {object: 'Intl', property: 'Segmenter', message: HERMES_MESSAGE},
-          {object: 'Intl', property: 'ListFormat', message: HERMES_MESSAGE},
-          {object: 'Intl', property: 'Locale', message: HERMES_MESSAGE},
-          {
-            object: 'Intl',
-            property: 'RelativeTimeFormat',
+          ...MISSING_HERMES_PROPERTIES.map(entry => ({
+            ...entry,
             message: HERMES_MESSAGE,
-          },
-          {object: 'Object', property: 'groupBy', message: HERMES_MESSAGE},
-          {object: 'Map', property: 'groupBy', message: HERMES_MESSAGE},
-          {property: 'toSorted', message: HERMES_MESSAGE},
+          })),
+        ],
+        'no-restricted-globals': [
+          'error',
+          ...MISSING_HERMES_GLOBALS.map(name => ({
+            name,
+            message: HERMES_MESSAGE,
+          })),
         ],
         'no-restricted-syntax': [
           'error',
@@ -83,6 +105,7 @@ module.exports = {
             selector: "Literal[value='web'], Property[key.name='web']",
             message: 'Hand browser stand-ins in from dev/ instead.',
           },
+          {selector: 'Literal[regex.flags=/v/]', message: HERMES_MESSAGE},
         ],
       },
     },

@@ -15,7 +15,8 @@ const TRANSFORMED_PACKAGES = [
   'uuid',
 ];
 
-module.exports = {
+const IOS_PROJECT = {
+  displayName: 'ios',
   preset: '@react-native/jest-preset',
   resolver: 'react-native-worklets/jest/resolver',
   testMatch: ['<rootDir>/__tests__/**/*.test.js'],
@@ -29,6 +30,17 @@ module.exports = {
   transformIgnorePatterns: [
     `node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
   ],
+};
+
+const ANDROID_PROJECT = {
+  ...IOS_PROJECT,
+  displayName: 'android',
+  haste: {defaultPlatform: 'android', platforms: ['android', 'native']},
+  testMatch: ['<rootDir>/__tests__/native/boot.test.js'],
+};
+
+module.exports = {
+  projects: [IOS_PROJECT, ANDROID_PROJECT],
   // The first screen test of a run also compiles React Native's lazy modules.
   testTimeout: 120_000,
 };

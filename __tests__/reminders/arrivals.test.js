@@ -162,6 +162,22 @@ describe('a place set while standing there', () => {
     expect(notifier.displayed).toHaveLength(0);
   });
 
+  test('stays silent when a time reminder starts the app there days later', async () => {
+    const {appState, notifier, store} = await createStoreInsideMarket();
+    appState.isForeground = () => false;
+    setClock(`${THURSDAY} 12:00`);
+    await restartStore(store);
+
+    await notifier.emitEvent({type: 'delivery'});
+    await notifier.emitEvent({
+      type: 'region',
+      placeId: MARKET.id,
+      isInside: true,
+    });
+
+    expect(notifier.displayed).toHaveLength(0);
+  });
+
   test('stays silent when the system’s first report is late', async () => {
     const {noteId, notifier, placeStore} = await createReminderStore({
       notes: [GROCERIES],

@@ -1,4 +1,4 @@
-import {screen, within} from '@testing-library/react-native';
+import {fireEvent, screen, within} from '@testing-library/react-native';
 import {when} from 'mobx';
 import {changeText, pressButton, renderApp} from '../../test/render_app';
 import {createTestStore} from '../../test/store';
@@ -46,6 +46,14 @@ test('more than 50 matches are reported', async () => {
   await searchNotes(buildRecipes(51), 'recipe');
 
   expect(screen.getByText(/These are the newest 50/)).toBeOnTheScreen();
+});
+
+test('scrolling reaches all 50 matches', async () => {
+  await searchNotes(buildRecipes(51), 'recipe');
+
+  fireEvent.scroll(screen.getByTestId('search-matches'));
+
+  expect(getMatches()).toHaveLength(50);
 });
 
 test('the 50 newest matches are returned, newest first', async () => {

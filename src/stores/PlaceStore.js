@@ -25,6 +25,7 @@ export const PlaceStore = types
     const {generateId, notifier} = getEnv(self);
     const noteIdsByPlaceId = new Map();
     const usageAtom = createAtom('placeUsage');
+    const startedAt = Date.now();
     let isRegistrationCurrent = false;
     let registeredAt = 0;
 
@@ -177,6 +178,14 @@ export const PlaceStore = types
               throw error;
             });
           }
+        },
+
+        /**
+         * expo-location registers the regions again as each process starts. Call
+         * this if it was not a region event that started this one.
+         */
+        expectInitialReports() {
+          registeredAt = Math.max(registeredAt, startedAt);
         },
 
         async handleRegionEvent({placeId, isInside}) {

@@ -137,6 +137,9 @@ export const ReminderStore = types
         },
 
         async handleEvent(event) {
+          if (event.type !== 'region') {
+            getRoot(self).placeStore.expectInitialReports();
+          }
           if (event.type === 'press') {
             self.recordPress(event);
           }

@@ -11,11 +11,10 @@ import {hashString} from '../../domain/hash';
 import {SPACING} from '../../theme';
 import {describeCreature, getNoteName} from '../cells/note_text';
 import {Touchable} from '../controls/touchable';
-import {IdleCreature} from './idle_creature';
+import {CreatureSprite} from '../sprites/creature_sprite';
 import {NameTag} from './name_tag';
 
-export const GATHERING_COLUMN_COUNT = 3;
-
+const COLUMN_COUNT = 3;
 const SPRITE_SIZE = 76;
 const ARRIVAL_DURATION_MS = 450;
 const ARRIVAL_DISTANCE = 140;
@@ -81,11 +80,7 @@ export const GatheringCreature = memo(function GatheringCreature({
       style={styles.cell}
       onPress={() => onPress(note.id)}>
       <Animated.View style={[styles.picture, arrivalStyle]}>
-        <IdleCreature
-          appearance={getAppearance(note)}
-          size={SPRITE_SIZE}
-          seed={note.id}
-        />
+        <CreatureSprite appearance={getAppearance(note)} size={SPRITE_SIZE} />
       </Animated.View>
       <NameTag text={getNoteName(note)} numberOfLines={2} />
     </Touchable>
@@ -94,7 +89,7 @@ export const GatheringCreature = memo(function GatheringCreature({
 
 const styles = StyleSheet.create({
   cell: {
-    width: `${100 / GATHERING_COLUMN_COUNT}%`,
+    width: `${100 / COLUMN_COUNT}%`,
     alignItems: 'center',
     paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.sm,

@@ -1,9 +1,8 @@
-import {ActivityIndicator, StyleSheet} from 'react-native';
 import {t} from '../../i18n';
-import {useTheme} from '../../theme';
 import {useAnnouncement} from '../../utils/use_announcement';
 import {Button} from '../controls/button';
 import {EmptyState} from '../controls/empty_state';
+import {LoadingState} from '../controls/loading_state';
 import {ScrollScreen} from '../controls/scroll_screen';
 import {EggPicture} from '../garden/egg_picture';
 import {describeError, getErrorHint, getErrorTitle} from './error_text';
@@ -23,16 +22,9 @@ function NextStep({code, onRetry}) {
 
 /** Fills the screen while a link loads, or once it has failed with `error`. */
 export function LinkStatus({kind, error, onRetry}) {
-  const {colors} = useTheme();
   useAnnouncement(describeError(error, kind));
   if (!error) {
-    return (
-      <ActivityIndicator
-        aria-label={t('common.loading')}
-        color={colors.accent}
-        style={styles.loading}
-      />
-    );
+    return <LoadingState />;
   }
   return (
     <ScrollScreen>
@@ -45,5 +37,3 @@ export function LinkStatus({kind, error, onRetry}) {
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({loading: {flex: 1}});

@@ -5,14 +5,11 @@ import {IconButton} from '../controls/icon_button';
 import {showSheet} from '../sheets/show_sheet';
 
 export const ShareCardButton = memo(function ShareCardButton({noteId}) {
-  function showSheet() {
-    showSheet('shareCard', {noteId});
-  }
   return (
     <IconButton
       icon={Share}
       label={t('sharing.card.share')}
-      onPress={showSheet}
+      onPress={() => showSheet('shareCard', {noteId})}
     />
   );
 });

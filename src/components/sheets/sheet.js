@@ -63,10 +63,12 @@ const useStyles = createStylesHook(colors => ({
   indicator: {width: 40, height: 5, backgroundColor: colors.border},
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     paddingLeft: SPACING.xl,
     paddingRight: SPACING.xs,
   },
-  title: {flex: 1},
+  title: {flexGrow: 1, flexShrink: 1},
   content: {gap: SPACING.lg, padding: SPACING.lg, paddingTop: SPACING.sm},
 }));

@@ -1,14 +1,18 @@
 import {useIsFocused} from '@react-navigation/native';
 import {observer} from 'mobx-react';
 import {Banner} from '../../components/controls/banner';
+import {hashString} from '../../domain/hash';
 import {t} from '../../i18n';
 import {useStore} from '../../stores/context';
+
+const DISMISSED_SETTING = 'dismissedUnreadableKeysHash';
 
 /** Reports failed writes and unreadable records on the screen in front. */
 export const StorageBanner = observer(function StorageBanner() {
   const store = useStore();
   const {settingsStore, unreadableKeys} = store;
   const count = unreadableKeys.length;
+  const keysHash = hashString(unreadableKeys.join());
 
   if (!useIsFocused()) {
     return null;
@@ -23,12 +27,12 @@ export const StorageBanner = observer(function StorageBanner() {
       />
     );
   }
-  if (count > 0 && count !== settingsStore.getValue('seenUnreadableCount')) {
+  if (count > 0 && keysHash !== settingsStore.getValue(DISMISSED_SETTING)) {
     return (
       <Banner
         message={t('common.unreadable', {count})}
         actionLabel={t('common.ok')}
-        onAction={() => settingsStore.setValue('seenUnreadableCount', count)}
+        onAction={() => settingsStore.setValue(DISMISSED_SETTING, keysHash)}
       />
     );
   }

@@ -1,13 +1,8 @@
 import {observer} from 'mobx-react';
-import {useCallback, useState} from 'react';
-import {FlatList, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useDeferredValue, useState} from 'react';
+import {View} from 'react-native';
 import {AppText} from '../../components/controls/app_text';
-import {AnimationClock} from '../../components/garden/animation_clock';
-import {
-  GATHERING_COLUMN_COUNT,
-  GatheringCreature,
-} from '../../components/garden/gathering_creature';
+import {Gathering} from '../../components/garden/gathering';
 import {useGrassColors} from '../../components/garden/use_grass';
 import {SearchHeader} from '../../components/header/search_header';
 import {KeyboardSpacer} from '../../components/keyboard/keyboard_spacer';
@@ -32,17 +27,13 @@ function describeResult({matches, hasMore, isComplete}) {
 export const WhistleSearchScreen = observer(function WhistleSearchScreen() {
   const styles = useStyles();
   const grass = useGrassColors();
-  const insets = useSafeAreaInsets();
   const openNote = useOpenNote();
   const [query, setQuery] = useState('');
-  const result = useStore().searchStore.findMatches(query);
-  const status = query.trim() === '' ? null : describeResult(result);
+  // The next keystroke interrupts the drawing of the previous one's matches.
+  const deferredQuery = useDeferredValue(query);
+  const result = useStore().searchStore.findMatches(deferredQuery);
+  const status = deferredQuery.trim() === '' ? null : describeResult(result);
   useAnnouncement(status);
-
-  const renderMatch = useCallback(
-    ({item}) => <GatheringCreature note={item} onPress={openNote} />,
-    [openNote],
-  );
 
   return (
     <View style={[styles.screen, {backgroundColor: grass.base}]}>
@@ -57,25 +48,7 @@ export const WhistleSearchScreen = observer(function WhistleSearchScreen() {
           <WhistleSprite size={120} />
         </View>
       ) : (
-        <AnimationClock>
-          {/* FlashList 2.3 throws when its data shrinks in quick succession. */}
-          <FlatList
-            testID="search-matches"
-            data={result.matches}
-            keyExtractor={note => note.id}
-            renderItem={renderMatch}
-            numColumns={GATHERING_COLUMN_COUNT}
-            keyboardDismissMode="on-drag"
-            keyboardShouldPersistTaps="handled"
-            initialNumToRender={4}
-            maxToRenderPerBatch={2}
-            windowSize={3}
-            contentContainerStyle={{
-              paddingHorizontal: SPACING.sm,
-              paddingBottom: insets.bottom + SPACING.lg,
-            }}
-          />
-        </AnimationClock>
+        <Gathering notes={result.matches} onPressNote={openNote} />
       )}
       <KeyboardSpacer />
     </View>

@@ -39,6 +39,7 @@ export function TabNavigator() {
       screenOptions={{
         headerShadowVisible: false,
         headerTitleAlign: 'left',
+        headerTitleAllowFontScaling: false,
         headerTitleStyle: TYPOGRAPHY.heading,
         tabBarInactiveTintColor: colors.textMuted,
         tabBarLabelStyle: TYPOGRAPHY.tag,
