@@ -38,7 +38,7 @@ function buildContent(noteId, drawInteger) {
 }
 
 /** Returns `count` English and Japanese notes, the same for each `seed`. */
-export function buildSampleNotes(count, seed = 'sample') {
+function buildSampleNotes(count, seed = 'sample') {
   return Array.from({length: count}, (_, index) => {
     const id = v5(`${seed}:${index}`, HOME_GARDEN_ID);
     const drawInteger = createRandom(id);

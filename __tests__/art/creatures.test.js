@@ -12,7 +12,7 @@ import {
 import {flattenLayers} from '../../src/components/sprites/drawing/layers';
 import {ACCESSORY_IDS} from '../../src/domain/accessories';
 import {STAGES} from '../../src/domain/growth';
-import {CROWN_IDS} from '../../src/domain/items';
+import {CROWN_IDS} from '../../src/domain/decor_items';
 import {
   ALL_SPECIES,
   PALETTE_COUNT,

@@ -6,7 +6,7 @@ import {
   FREE_DECORATION_IDS,
   PACK_DECORATION_IDS,
   PHOTO_FRAME_ITEM_ID,
-} from '../../src/domain/items';
+} from '../../src/domain/decor_items';
 
 export const ITEM_IDS = [
   FENCE_ITEM_ID,

@@ -1,4 +1,4 @@
-import {CROWN_IDS, PACK_DECORATION_IDS} from '../../src/domain/items';
+import {CROWN_IDS, PACK_DECORATION_IDS} from '../../src/domain/decor_items';
 import {MAX_PACK_COUNT, PRODUCT_IDS, PRODUCTS} from '../../src/domain/products';
 import {
   buildPosition,

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {PACK_DECORATION_IDS} from '../../src/domain/items';
+import {PACK_DECORATION_IDS} from '../../src/domain/decor_items';
 import {buildPosition} from '../../test/decor/helpers';
 import {createTestStore, restartStore} from '../../test/store';
 

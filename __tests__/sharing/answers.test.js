@@ -3,7 +3,7 @@ import {
   listAppearanceChoices,
   listMarkedRanges,
 } from '../../src/domain/answers';
-import {CROWN_IDS} from '../../src/domain/items';
+import {CROWN_IDS} from '../../src/domain/decor_items';
 import {buildTestNote} from '../../test/builders';
 
 test.each([{species: 'frog'}, {outfitId: CROWN_IDS[0]}])(

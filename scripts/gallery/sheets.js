@@ -8,7 +8,7 @@ import {
 } from '../../src/components/sprites/landmark_sprite';
 import {ACCESSORY_IDS} from '../../src/domain/accessories';
 import {STAGES} from '../../src/domain/growth';
-import {CROWN_IDS} from '../../src/domain/items';
+import {CROWN_IDS} from '../../src/domain/decor_items';
 import {SCENERY_NOTE_COUNTS} from '../../src/domain/scenery';
 import {ALL_SPECIES, PALETTE_COUNT} from '../../src/domain/species';
 import NAMES from '../../src/i18n/en/art.json';

@@ -1,6 +1,6 @@
 import {buildSearchText, normalizeSearchText} from './search_text.js';
 
-export const MAX_MATCH_COUNT = 50;
+const MAX_MATCH_COUNT = 50;
 
 // Normalizing this much text takes a fraction of a frame on a phone.
 const CHUNK_CHARACTER_COUNT = 20_000;

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import {isValidDay} from './dates.js';
 import {STAGES} from './growth.js';
-import {CROWN_IDS} from './items.js';
+import {CROWN_IDS} from './decor_items.js';
 import {findExceededLimit} from './notes.js';
 import {isPhotoUri} from './photos.js';
 import {PLACEABLE_ITEM_IDS} from './placements.js';

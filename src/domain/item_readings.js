@@ -1,5 +1,5 @@
 // A Japanese keyboard composes kana first, so 牛乳 must be found by ぎゅう.
-// These are the kanji of common groceries and household goods, as
+// These are model-labelled readings of common groceries and household goods, as
 // `word:reading`. A compound is listed only if its parts do not give its reading.
 const READING_TABLE = `
   牛乳:ぎゅうにゅう 豆乳:とうにゅう 卵:たまご 玉子:たまご 豆腐:とうふ

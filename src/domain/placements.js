@@ -3,7 +3,7 @@ import {
   FREE_DECORATION_IDS,
   PACK_DECORATION_IDS,
   PHOTO_FRAME_ITEM_ID,
-} from './items.js';
+} from './decor_items.js';
 
 /**
  * @typedef {object} Placement

@@ -1,4 +1,4 @@
-import {CROWN_IDS, PACK_DECORATION_IDS} from './items.js';
+import {CROWN_IDS, PACK_DECORATION_IDS} from './decor_items.js';
 
 export const PACK_SIZE = 5;
 

@@ -3,7 +3,7 @@ import {ACCESSORY_IDS} from './accessories.js';
 import {getAppearance, getPublicAppearance} from './appearance.js';
 import {isValidDay} from './dates.js';
 import {STAGES} from './growth.js';
-import {CROWN_IDS, FREE_DECORATION_IDS} from './items.js';
+import {CROWN_IDS, FREE_DECORATION_IDS} from './decor_items.js';
 import {findExceededLimit} from './notes.js';
 import {PLACEABLE_ITEM_IDS} from './placements.js';
 import {ALL_SPECIES, PALETTE_COUNT} from './species.js';

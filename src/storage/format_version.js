@@ -1,5 +1,5 @@
 export const FORMAT_VERSION_KEY = 'formatVersion';
-export const FORMAT_VERSION = '1';
+const FORMAT_VERSION = '1';
 
 export class UnsupportedFormatError extends Error {
   constructor(storedVersion) {

@@ -1,5 +1,5 @@
 import {getEnv, getRoot, types} from 'mobx-state-tree';
-import {PACK_DECORATION_IDS, PHOTO_FRAME_ITEM_ID} from '../domain/items';
+import {PACK_DECORATION_IDS, PHOTO_FRAME_ITEM_ID} from '../domain/decor_items';
 import {createCrownActions} from './decor/crown_actions';
 import {createGardenActions} from './decor/garden_actions';
 import {createPhotoActions} from './decor/photo_actions';

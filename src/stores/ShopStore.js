@@ -1,6 +1,6 @@
 import {reaction} from 'mobx';
 import {addDisposer, getEnv, getRoot, isAlive, types} from 'mobx-state-tree';
-import {CROWN_IDS} from '../domain/items';
+import {CROWN_IDS} from '../domain/decor_items';
 import {
   findProduct,
   isOwnedItemRecord,

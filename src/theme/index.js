@@ -6,6 +6,9 @@ export const PRESSED_OPACITY = 0.6;
 export const DISABLED_OPACITY = 0.45;
 export const FLOATING_SHADOW = '0 2px 8px rgba(43, 32, 24, 0.2)';
 
+// Text that stays on screen grows less, to leave room for what scrolls.
+export const FIXED_FONT_SCALE_LIMIT = 1.3;
+
 export const SPACING = {xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 32};
 export const RADIUS = {sm: 10, md: 16, lg: 24, pill: 999};
 

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import {addDays} from '../../src/domain/dates';
 import {buildGarden} from '../../src/domain/gardens';
 import {STAGES} from '../../src/domain/growth';
-import {CROWN_IDS, PHOTO_FRAME_ITEM_ID} from '../../src/domain/items';
+import {CROWN_IDS, PHOTO_FRAME_ITEM_ID} from '../../src/domain/decor_items';
 import {PLACEABLE_ITEM_IDS} from '../../src/domain/placements';
 import {ALL_SPECIES} from '../../src/domain/species';
 import {buildTestNote} from '../builders';

@@ -1,5 +1,5 @@
 import {HOME_GARDEN_ID} from '../../src/domain/gardens';
-import {PHOTO_FRAME_ITEM_ID} from '../../src/domain/items';
+import {PHOTO_FRAME_ITEM_ID} from '../../src/domain/decor_items';
 
 export const PHOTO_URI = 'photos/family.jpg';
 export const PHOTO_BYTES = Uint8Array.of(0xff, 0xd8, 0xff, 0xd9);

@@ -4,7 +4,7 @@ import {waitForNextTask} from '../store';
 import {createFakeLinks} from './services';
 
 /** Lets requests to the in-memory server finish and render. */
-export function waitForRequests() {
+function waitForRequests() {
   return act(waitForNextTask);
 }
 

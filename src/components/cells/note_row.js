@@ -1,6 +1,6 @@
 import {getAppearance} from '../../domain/appearance';
 import {CreatureSprite} from '../sprites/creature_sprite';
-import {getNoteName} from './note_text';
+import {getNoteName} from './note_labels';
 import {Row} from './row';
 
 /** A Row with a note's creature and name. */

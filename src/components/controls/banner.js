@@ -11,6 +11,7 @@ export function Banner({
   isError = false,
   actionLabel,
   onAction,
+  maxFontSizeMultiplier,
   style,
 }) {
   const {colors} = useTheme();
@@ -19,7 +20,11 @@ export function Banner({
   return (
     <View style={[styles.banner, {backgroundColor}, style]}>
       {Icon && <Icon size={20} color={colors.text} />}
-      <AppText variant="label" role="alert" style={styles.message}>
+      <AppText
+        variant="label"
+        role="alert"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.message}>
         {message}
       </AppText>
       {onAction && (
@@ -27,6 +32,7 @@ export function Banner({
           label={actionLabel}
           variant="plain"
           isCompact
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
           style={styles.action}
           onPress={onAction}
         />

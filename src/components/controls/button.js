@@ -17,6 +17,7 @@ export function Button({
   isCompact = false,
   isBusy = false,
   disabled = false,
+  maxFontSizeMultiplier,
   style,
   ...props
 }) {
@@ -38,6 +39,7 @@ export function Button({
       <AppText
         variant={isCompact ? 'label' : 'bodyStrong'}
         color={foreground}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={styles.label}>
         {label}
       </AppText>

@@ -9,7 +9,7 @@ import {
   FREE_DECORATION_IDS,
   PACK_DECORATION_IDS,
   PHOTO_FRAME_ITEM_ID,
-} from '../../domain/items';
+} from '../../domain/decor_items';
 import {t} from '../../i18n';
 import {useStore} from '../../stores/context';
 import {createStylesHook, DISABLED_OPACITY, RADIUS, SPACING} from '../../theme';

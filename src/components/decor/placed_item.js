@@ -1,5 +1,5 @@
 import {observer} from 'mobx-react';
-import {FENCE_ITEM_ID, PHOTO_FRAME_ITEM_ID} from '../../domain/items';
+import {FENCE_ITEM_ID, PHOTO_FRAME_ITEM_ID} from '../../domain/decor_items';
 import {getFenceConnections} from '../../domain/placements';
 import {useStore} from '../../stores/context';
 import {TILE_SIZE} from '../garden/map_camera';

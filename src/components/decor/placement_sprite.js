@@ -1,4 +1,4 @@
-import {PHOTO_FRAME_ITEM_ID} from '../../domain/items';
+import {PHOTO_FRAME_ITEM_ID} from '../../domain/decor_items';
 import {ItemSprite} from '../sprites/item_sprite';
 import {PhotoFrameSprite} from '../sprites/photo_frame_sprite';
 import {usePhotoSource} from './use_photo_source';

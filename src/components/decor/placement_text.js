@@ -1,6 +1,6 @@
-import {PHOTO_FRAME_ITEM_ID} from '../../domain/items';
+import {PHOTO_FRAME_ITEM_ID} from '../../domain/decor_items';
 import {t} from '../../i18n';
-import {getNoteName} from '../cells/note_text';
+import {getNoteName} from '../cells/note_labels';
 
 export function getItemName(itemId) {
   return t(`art.items.${itemId}`);

@@ -12,7 +12,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import {observer} from 'mobx-react';
 import {AccessibilityInfo, View} from 'react-native';
 import {clamp, withTiming} from 'react-native-reanimated';
-import {PHOTO_FRAME_ITEM_ID} from '../../domain/items';
+import {PHOTO_FRAME_ITEM_ID} from '../../domain/decor_items';
 import {DIRECTION_VECTORS} from '../../domain/tiles';
 import {t} from '../../i18n';
 import {createStylesHook, FLOATING_SHADOW, RADIUS, SPACING} from '../../theme';

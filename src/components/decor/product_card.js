@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import {observer} from 'mobx-react';
 import {View} from 'react-native';
-import {CROWN_IDS} from '../../domain/items';
+import {CROWN_IDS} from '../../domain/decor_items';
 import {PACK_SIZE} from '../../domain/products';
 import {t} from '../../i18n';
 import {useServices, useStore} from '../../stores/context';

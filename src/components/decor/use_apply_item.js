@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {CROWN_IDS} from '../../domain/items';
+import {CROWN_IDS} from '../../domain/decor_items';
 import {useStore} from '../../stores/context';
 
 /**

@@ -1,4 +1,4 @@
-import {CROWN_IDS} from '../../domain/items';
+import {CROWN_IDS} from '../../domain/decor_items';
 import {t} from '../../i18n';
 import {useStore} from '../../stores/context';
 import {showSheet} from '../sheets/show_sheet';

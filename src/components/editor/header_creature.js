@@ -2,7 +2,7 @@ import {observer} from 'mobx-react';
 import {View} from 'react-native';
 import {getAppearance} from '../../domain/appearance';
 import {useStore} from '../../stores/context';
-import {describeCreature} from '../cells/note_text';
+import {describeCreature} from '../cells/note_labels';
 import {CreatureSprite} from '../sprites/creature_sprite';
 import {useComputed} from './use_computed';
 

@@ -2,7 +2,7 @@ import {observer} from 'mobx-react';
 import {StyleSheet, View} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 import {t} from '../../i18n';
-import {MIN_TOUCH_SIZE, SPACING} from '../../theme';
+import {FIXED_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, SPACING} from '../../theme';
 import {AppText} from '../controls/app_text';
 import {Button} from '../controls/button';
 import {useList} from './list_context';
@@ -25,6 +25,7 @@ export const ListFooter = observer(function ListFooter() {
     <View style={styles.footer}>
       {checkedCount > 0 ? (
         <Button
+          maxFontSizeMultiplier={FIXED_FONT_SCALE_LIMIT}
           label={t('editor.list.clearCount', {count: checkedCount})}
           isCompact
           onPress={clearCheckedRows}

@@ -1,7 +1,7 @@
 import {isActiveNote} from '../../domain/notes';
 import {t} from '../../i18n';
 import {useServices, useStore} from '../../stores/context';
-import {getNoteName} from '../cells/note_text';
+import {getNoteName} from '../cells/note_labels';
 import {formatItemMessage} from './messages';
 
 /** Returns a function that takes a note out of the trash and says so. */

@@ -9,7 +9,7 @@ import Animated, {
 import {getAppearance} from '../../domain/appearance';
 import {hashString} from '../../domain/hash';
 import {SPACING} from '../../theme';
-import {describeCreature, getNoteName} from '../cells/note_text';
+import {describeCreature, getNoteName} from '../cells/note_labels';
 import {Touchable} from '../controls/touchable';
 import {CreatureSprite} from '../sprites/creature_sprite';
 import {NameTag} from './name_tag';

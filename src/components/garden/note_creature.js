@@ -1,7 +1,7 @@
 import {observer} from 'mobx-react';
 import {getAppearance} from '../../domain/appearance';
 import {useStore} from '../../stores/context';
-import {describeCreature, getNoteName} from '../cells/note_text';
+import {describeCreature, getNoteName} from '../cells/note_labels';
 import {DateSign} from './date_sign';
 import {MapCreature} from './map_creature';
 

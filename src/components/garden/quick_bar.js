@@ -11,7 +11,7 @@ import {
   SPACING,
   useTheme,
 } from '../../theme';
-import {getListProgress, getNoteName} from '../cells/note_text';
+import {getListProgress, getNoteName} from '../cells/note_labels';
 import {AppText} from '../controls/app_text';
 import {Touchable} from '../controls/touchable';
 import {CreatureSprite} from '../sprites/creature_sprite';

@@ -5,7 +5,7 @@ import {getFenceConnections} from '../../domain/placements';
 import {LANDMARK_SIZE_TILES} from '../../domain/scenery';
 import {SharedScene} from '../../domain/SharedScene';
 import {useStore} from '../../stores/context';
-import {getNoteName} from '../cells/note_text';
+import {getNoteName} from '../cells/note_labels';
 import {DateSign} from '../garden/date_sign';
 import {scrollToTile, TILE_SIZE, useMapCamera} from '../garden/map_camera';
 import {MapCreature} from '../garden/map_creature';

@@ -6,7 +6,7 @@ import {NoteRow} from '../../components/cells/note_row';
 import {
   describeCreature,
   getListProgress,
-} from '../../components/cells/note_text';
+} from '../../components/cells/note_labels';
 import {AppText} from '../../components/controls/app_text';
 import {Button} from '../../components/controls/button';
 import {EggPicture} from '../../components/garden/egg_picture';

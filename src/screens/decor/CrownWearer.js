@@ -3,7 +3,10 @@ import {observer} from 'mobx-react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {NoteRow} from '../../components/cells/note_row';
-import {describeCreature, getNoteName} from '../../components/cells/note_text';
+import {
+  describeCreature,
+  getNoteName,
+} from '../../components/cells/note_labels';
 import {Section} from '../../components/cells/section';
 import {AppText} from '../../components/controls/app_text';
 import {Button} from '../../components/controls/button';

@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react';
 import {StyleSheet, View} from 'react-native';
-import {getNoteName} from '../../components/cells/note_text';
+import {getNoteName} from '../../components/cells/note_labels';
 import {Row} from '../../components/cells/row';
 import {Section} from '../../components/cells/section';
 import {AppText} from '../../components/controls/app_text';
@@ -9,7 +9,7 @@ import {GrassBackdrop} from '../../components/decor/grass_backdrop';
 import {getItemName} from '../../components/decor/placement_text';
 import {useApplyItem} from '../../components/decor/use_apply_item';
 import {ItemSprite} from '../../components/sprites/item_sprite';
-import {CROWN_IDS, PACK_DECORATION_IDS} from '../../domain/items';
+import {CROWN_IDS, PACK_DECORATION_IDS} from '../../domain/decor_items';
 import {PLACEABLE_ITEM_IDS} from '../../domain/placements';
 import {t} from '../../i18n';
 import {useStore} from '../../stores/context';

@@ -6,7 +6,7 @@ import {Section} from '../../components/cells/section';
 import {GrassBackdrop} from '../../components/decor/grass_backdrop';
 import {PhotoFrameButton} from '../../components/decor/photo_frame_button';
 import {useApplyItem} from '../../components/decor/use_apply_item';
-import {PHOTO_FRAME_ITEM_ID} from '../../domain/items';
+import {PHOTO_FRAME_ITEM_ID} from '../../domain/decor_items';
 import {t} from '../../i18n';
 import {useStore} from '../../stores/context';
 import {SPACING} from '../../theme';

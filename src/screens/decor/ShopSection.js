@@ -6,7 +6,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {AppText} from '../../components/controls/app_text';
 import {Banner} from '../../components/controls/banner';
 import {ProductCard} from '../../components/decor/product_card';
-import {CROWN_IDS, PACK_DECORATION_IDS} from '../../domain/items';
+import {CROWN_IDS, PACK_DECORATION_IDS} from '../../domain/decor_items';
 import {t} from '../../i18n';
 import {useStore} from '../../stores/context';
 import {RADIUS, SPACING} from '../../theme';

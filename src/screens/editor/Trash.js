@@ -5,7 +5,7 @@ import moment from 'moment';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {NoteRow} from '../../components/cells/note_row';
-import {getNoteName} from '../../components/cells/note_text';
+import {getNoteName} from '../../components/cells/note_labels';
 import {AppText} from '../../components/controls/app_text';
 import {Button} from '../../components/controls/button';
 import {EmptyState} from '../../components/controls/empty_state';

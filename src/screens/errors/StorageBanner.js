@@ -4,6 +4,7 @@ import {Banner} from '../../components/controls/banner';
 import {hashString} from '../../domain/hash';
 import {t} from '../../i18n';
 import {useStore} from '../../stores/context';
+import {FIXED_FONT_SCALE_LIMIT} from '../../theme';
 
 const DISMISSED_SETTING = 'dismissedUnreadableKeysHash';
 
@@ -20,6 +21,7 @@ export const StorageBanner = observer(function StorageBanner() {
   if (store.hasWriteError) {
     return (
       <Banner
+        maxFontSizeMultiplier={FIXED_FONT_SCALE_LIMIT}
         isError
         message={t('common.writeError')}
         actionLabel={t('common.retry')}
@@ -30,6 +32,7 @@ export const StorageBanner = observer(function StorageBanner() {
   if (count > 0 && keysHash !== settingsStore.getValue(DISMISSED_SETTING)) {
     return (
       <Banner
+        maxFontSizeMultiplier={FIXED_FONT_SCALE_LIMIT}
         message={t('common.unreadable', {count})}
         actionLabel={t('common.ok')}
         onAction={() => settingsStore.setValue(DISMISSED_SETTING, keysHash)}

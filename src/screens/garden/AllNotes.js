@@ -6,7 +6,7 @@ import {NoteRow} from '../../components/cells/note_row';
 import {
   describeCreature,
   getListProgress,
-} from '../../components/cells/note_text';
+} from '../../components/cells/note_labels';
 import {EmptyState} from '../../components/controls/empty_state';
 import {EggPicture} from '../../components/garden/egg_picture';
 import {t} from '../../i18n';

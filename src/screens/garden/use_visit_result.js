@@ -1,6 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
-import {getNoteName} from '../../components/cells/note_text';
+import {getNoteName} from '../../components/cells/note_labels';
 import {GROWTH_DURATION_MS} from '../../components/garden/growing_creature';
 import {scrollToTile} from '../../components/garden/map_camera';
 import {isActiveNote} from '../../domain/notes';

@@ -1,5 +1,5 @@
 import {makeAutoObservable} from 'mobx';
-import {FENCE_ITEM_ID} from '../../domain/items';
+import {FENCE_ITEM_ID} from '../../domain/decor_items';
 import {
   findFreeTileInDirection,
   isSameTile,

@@ -2,7 +2,7 @@ import ImagePlus from 'lucide-react-native/icons/image-plus';
 import {observer} from 'mobx-react';
 import {useState} from 'react';
 import {Image, StyleSheet, useWindowDimensions, View} from 'react-native';
-import {PHOTO_FRAME_ITEM_ID} from '../../../domain/items';
+import {PHOTO_FRAME_ITEM_ID} from '../../../domain/decor_items';
 import {t} from '../../../i18n';
 import {useStore} from '../../../stores/context';
 import {RADIUS, SPACING} from '../../../theme';

@@ -1,4 +1,4 @@
-import {CROWN_IDS} from '../../../domain/items';
+import {CROWN_IDS} from '../../../domain/decor_items';
 import {CROWN_ART} from '../creatures/crowns';
 import {FILLS} from '../drawing/fills';
 import {
