@@ -3,11 +3,9 @@
  * has no prop to name. This names it after the sheet's heading.
  */
 export function labelDialogs() {
-  new MutationObserver(mutations => {
-    for (const {target} of mutations) {
-      if (target.role === 'dialog') {
-        target.ariaLabel ??= target.querySelector('h1')?.textContent;
-      }
+  new MutationObserver(() => {
+    for (const dialog of document.querySelectorAll('[aria-modal]')) {
+      dialog.ariaLabel ??= dialog.querySelector('h1')?.textContent;
     }
-  }).observe(document.body, {subtree: true, attributeFilter: ['role']});
+  }).observe(document.body, {subtree: true, childList: true});
 }

@@ -5,14 +5,11 @@ import {useEffect} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {t} from '../../i18n';
 import {useStore} from '../../stores/context';
-import {SPACING} from '../../theme';
+import {FIXED_FONT_SCALE_LIMIT, SPACING} from '../../theme';
 import {AppText} from '../controls/app_text';
 import {Button} from '../controls/button';
 import {IconButton} from '../controls/icon_button';
 import {describeStatus, describeTile} from './placement_text';
-
-// Larger text would leave a small phone no room for the map.
-const FONT_SCALE_LIMIT = 1.5;
 
 function announceChange(session) {
   const {error, selectedItemId, selectedTile} = session;
@@ -52,7 +49,7 @@ export const PlacementStatus = observer(function PlacementStatus({session}) {
       <AppText
         variant="caption"
         color={session.error ? 'danger' : 'text'}
-        maxFontSizeMultiplier={FONT_SCALE_LIMIT}
+        maxFontSizeMultiplier={FIXED_FONT_SCALE_LIMIT}
         style={styles.message}>
         {describeStatus(session)}
       </AppText>

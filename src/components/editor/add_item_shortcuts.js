@@ -7,7 +7,12 @@ import {ScrollView, useWindowDimensions} from 'react-native';
 import {buildSuggestionIndex, findSuggestions} from '../../domain/suggestions';
 import {t} from '../../i18n';
 import {useStore} from '../../stores/context';
-import {createStylesHook, RADIUS, SPACING} from '../../theme';
+import {
+  createStylesHook,
+  FIXED_FONT_SCALE_LIMIT,
+  RADIUS,
+  SPACING,
+} from '../../theme';
 import {Button} from '../controls/button';
 import {Chip} from '../controls/chip';
 import {IconButton} from '../controls/icon_button';
@@ -16,9 +21,6 @@ import {showSheet} from '../sheets/show_sheet';
 import {useList} from './list_context';
 
 const MAX_SOURCE_LIST_COUNT = 200;
-
-// Past this, the button's label leaves the add field too little width.
-const MAX_LABEL_FONT_SCALE = 1.4;
 
 function listSuggestionSources({stapleStore, noteStore}, listEditor) {
   const otherLists = noteStore.activeNotes
@@ -99,7 +101,7 @@ function StaplesButton() {
     style: styles.staplesButton,
     onPress: showStaples,
   };
-  return fontScale > MAX_LABEL_FONT_SCALE ? (
+  return fontScale > FIXED_FONT_SCALE_LIMIT ? (
     <IconButton icon={Star} color="accentText" {...props} />
   ) : (
     <Button variant="plain" isCompact {...props} />

@@ -1,16 +1,13 @@
 import X from 'lucide-react-native/icons/x';
 import {StyleSheet, View} from 'react-native';
 import {t} from '../../i18n';
-import {createStylesHook, SPACING} from '../../theme';
+import {createStylesHook, FIXED_FONT_SCALE_LIMIT, SPACING} from '../../theme';
 import {useAnnouncement} from '../../utils/use_announcement';
 import {AppText} from '../controls/app_text';
 import {Button} from '../controls/button';
 import {IconButton} from '../controls/icon_button';
 import {EditorInput} from '../keyboard/editor_input';
 import {BODY_LINE_HEIGHT} from './text_content';
-
-// The hint does not scroll, so at 200% it would leave the text no height.
-const HINT_FONT_SCALE_LIMIT = 1.4;
 
 /**
  * Covers the editor with the note's whole text, so that a selection can span
@@ -25,7 +22,7 @@ export function RangeSelector({range, onCopy, onCancel}) {
       <View style={styles.header}>
         <AppText
           variant="caption"
-          maxFontSizeMultiplier={HINT_FONT_SCALE_LIMIT}
+          maxFontSizeMultiplier={FIXED_FONT_SCALE_LIMIT}
           style={styles.filling}>
           {hint}
         </AppText>

@@ -4,12 +4,9 @@ import {observer} from 'mobx-react';
 import {StyleSheet, View} from 'react-native';
 import {t} from '../../i18n';
 import {useStore} from '../../stores/context';
-import {useTheme} from '../../theme';
+import {FIXED_FONT_SCALE_LIMIT, useTheme} from '../../theme';
 import {AppText} from '../controls/app_text';
 import {Menu} from '../controls/menu';
-
-// The header's height does not grow with the text size.
-const FONT_SCALE_LIMIT = 1.4;
 
 /** The Garden tab's title: the garden's name, which opens a menu of them all. */
 export const GardenSwitcher = observer(function GardenSwitcher() {
@@ -38,7 +35,7 @@ export const GardenSwitcher = observer(function GardenSwitcher() {
         <AppText
           variant="heading"
           numberOfLines={1}
-          maxFontSizeMultiplier={FONT_SCALE_LIMIT}
+          maxFontSizeMultiplier={FIXED_FONT_SCALE_LIMIT}
           style={styles.name}>
           {name}
         </AppText>

@@ -1,11 +1,8 @@
 import {View} from 'react-native';
 import {t} from '../../i18n';
-import {createStylesHook, SPACING} from '../../theme';
+import {createStylesHook, FIXED_FONT_SCALE_LIMIT, SPACING} from '../../theme';
 import {AppText} from '../controls/app_text';
 import {Touchable} from '../controls/touchable';
-
-// Three labels share one row, which does not scroll away.
-const MAX_FONT_SCALE = 1.3;
 
 /** Switches between the views of one shared garden. */
 export function ViewTabs({viewNames, selectedName, onSelect}) {
@@ -24,7 +21,7 @@ export function ViewTabs({viewNames, selectedName, onSelect}) {
             <AppText
               variant="label"
               color={isSelected ? 'accentText' : 'textMuted'}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              maxFontSizeMultiplier={FIXED_FONT_SCALE_LIMIT}
               style={styles.label}>
               {t(`sharing.views.${name}`)}
             </AppText>
