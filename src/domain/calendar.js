@@ -1,4 +1,4 @@
-import {getLocalDay, isDayWithin} from './dates.js';
+import {addDays, getLocalDay, getLocalInstant, isDayWithin} from './dates.js';
 import {getReminderInstant} from './schedule.js';
 
 const RANGE_LANE_COUNT = 2;
@@ -16,23 +16,26 @@ function coversDay({dateStart, dateEnd}, day) {
   );
 }
 
-function getReminderDay({remindAt}) {
-  return remindAt ? getLocalDay(remindAt) : null;
-}
-
-function getSortInstant(note) {
-  return getReminderInstant(note) ?? 0;
+/** Returns a predicate for a note's time falling within the given days. */
+function createTimeFilter(firstDay, lastDay) {
+  const startInstant = getLocalInstant(firstDay);
+  const endInstant = getLocalInstant(addDays(lastDay, 1));
+  return ({remindAt}) =>
+    remindAt !== null && remindAt >= startInstant && remindAt < endInstant;
 }
 
 /** Returns the notes dated or timed on `day`: untimed first, then by time. */
 export function listDayNotes(notes, day) {
+  const isTimedOnDay = createTimeFilter(day, day);
   return notes
-    .filter(note => coversDay(note, day) || getReminderDay(note) === day)
+    .filter(note => coversDay(note, day) || isTimedOnDay(note))
+    .map(note => ({note, instant: getReminderInstant(note) ?? 0}))
     .sort(
       (first, second) =>
-        getSortInstant(first) - getSortInstant(second) ||
-        first.createdAt - second.createdAt,
-    );
+        first.instant - second.instant ||
+        first.note.createdAt - second.note.createdAt,
+    )
+    .map(({note}) => note);
 }
 
 function listCoveredDays({dateStart, dateEnd}, days) {
@@ -71,6 +74,7 @@ export function buildDayMarks(notes, days) {
     ]),
   );
   const rangesByFirstDay = new Map(days.map(day => [day, []]));
+  const isTimedInDays = createTimeFilter(days[0], days.at(-1));
 
   function countNote(day) {
     const marks = marksByDay.get(day);
@@ -84,8 +88,8 @@ export function buildDayMarks(notes, days) {
     if (note.dateEnd && coveredDays.length > 0) {
       rangesByFirstDay.get(coveredDays[0]).push({note, coveredDays});
     }
-    const reminderDay = getReminderDay(note);
-    if (marksByDay.has(reminderDay) && !coversDay(note, reminderDay)) {
+    const reminderDay = isTimedInDays(note) && getLocalDay(note.remindAt);
+    if (reminderDay && !coversDay(note, reminderDay)) {
       countNote(reminderDay);
     }
   }
