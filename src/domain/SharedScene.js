@@ -4,13 +4,10 @@ import {
   growGarden,
   iterateSpawnTiles,
 } from './gardens.js';
-import {findLandmarkSite, hasScenery, listLandmarkTiles} from './scenery.js';
+import {findLandmarkSite, isLandmarkVisible} from './scenery.js';
+import {getTileKey, isSameTile} from './tiles.js';
 
 const EMPTY_LAYOUT = {...buildGarden({}), creatures: [], placements: []};
-
-function getTileKey({tileX, tileY}) {
-  return `${tileX}:${tileY}`;
-}
 
 /**
  * What stands on each tile of a shared garden: the creator's `layout`, which
@@ -62,10 +59,10 @@ export class SharedScene {
   findLandmarkId({tileX, tileY}) {
     const site = findLandmarkSite(tileX, tileY);
     const isShown =
-      site?.tileX === tileX &&
-      site.tileY === tileY &&
-      hasScenery(site.id, this.creatureCount) &&
-      listLandmarkTiles(site).every(tile => this.isTileFree(tile));
+      isSameTile(site, {tileX, tileY}) &&
+      isLandmarkVisible(site, this.creatureCount, tile =>
+        this.isTileFree(tile),
+      );
     return isShown ? site.id : null;
   }
 }

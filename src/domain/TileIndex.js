@@ -2,7 +2,7 @@ import {iterateSpawnTiles} from './gardens.js';
 
 const ROW_STRIDE = 2 ** 14;
 
-function getTileKey({tileX, tileY}) {
+function getNumericKey({tileX, tileY}) {
   return tileY * ROW_STRIDE + tileX;
 }
 
@@ -14,7 +14,7 @@ export class TileIndex {
 
   /** Returns the id of the 'note' or 'placement' on `tile`, if there is one. */
   getOccupantId(type, tile) {
-    return this.idsByType[type].get(getTileKey(tile));
+    return this.idsByType[type].get(getNumericKey(tile));
   }
 
   countOccupants(type) {
@@ -22,17 +22,17 @@ export class TileIndex {
   }
 
   isOccupied(tile) {
-    const key = getTileKey(tile);
+    const key = getNumericKey(tile);
     return this.idsByType.note.has(key) || this.idsByType.placement.has(key);
   }
 
   addOccupant(type, record) {
-    this.idsByType[type].set(getTileKey(record), record.id);
+    this.idsByType[type].set(getNumericKey(record), record.id);
   }
 
   removeOccupant(type, record) {
     if (this.getOccupantId(type, record) === record.id) {
-      this.idsByType[type].delete(getTileKey(record));
+      this.idsByType[type].delete(getNumericKey(record));
       this.spawnTiles = null;
     }
   }

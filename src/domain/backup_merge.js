@@ -1,5 +1,5 @@
 import {findAvailableName} from './garden_names.js';
-import {STAGES} from './growth.js';
+import {isLaterStage} from './growth.js';
 import {deriveNoteId, hasSameContent} from './note_content.js';
 import {
   endVisit,
@@ -9,10 +9,6 @@ import {
   isActiveNote,
   isOnFirstVisit,
 } from './notes.js';
-
-function isMoreGrown(first, second) {
-  return STAGES.indexOf(first.stage) > STAGES.indexOf(second.stage);
-}
 
 /**
  * Returns `backupGarden` as it joins `localGardens`, which are in order. It
@@ -51,7 +47,7 @@ export function prepareMissingNote(backupNote, now) {
 }
 
 function mergeGrowth(localNote, backupNote) {
-  const {stage, species} = isMoreGrown(backupNote, localNote)
+  const {stage, species} = isLaterStage(backupNote.stage, localNote.stage)
     ? backupNote
     : localNote;
   const getMaximum = field => Math.max(localNote[field], backupNote[field]);

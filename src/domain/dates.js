@@ -1,9 +1,10 @@
+import {DAY_MS} from './durations.js';
+
 // A day is a `YYYY-MM-DD` string, a month `YYYY-MM` and a time of day `HH:mm`.
 // None has a time zone, and each kind sorts and compares as a string.
 
 export const DAYS_PER_WEEK = 7;
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const DAY_PATTERN = /^[1-9]\d{3}-\d\d-\d\d$/;
 
 function padNumber(number, length = 2) {

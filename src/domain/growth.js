@@ -9,6 +9,10 @@ const GROWN_ITEM_COUNT = 10;
 const ELDER_EDIT_CHARS = 1500;
 const ELDER_ITEM_COUNT = 40;
 
+export function isLaterStage(stage, otherStage) {
+  return STAGES.indexOf(stage) > STAGES.indexOf(otherStage);
+}
+
 function canHatch({creationEditChars, editChars, openCount}) {
   return (
     creationEditChars !== null &&

@@ -1,3 +1,4 @@
+import {DAY_MS} from './durations.js';
 import {applyGrowth, STAGES} from './growth.js';
 import {ALL_SPECIES, selectSpecies} from './species.js';
 import {truncateText} from './text.js';
@@ -7,7 +8,7 @@ export const MAX_NOTE_CHARACTER_COUNT = 200_000;
 export const MAX_NOTE_ITEM_COUNT = 2_000;
 
 export const TRASH_RETENTION_DAYS = 30;
-const TRASH_RETENTION_MS = TRASH_RETENTION_DAYS * 24 * 60 * 60 * 1000;
+const TRASH_RETENTION_MS = TRASH_RETENTION_DAYS * DAY_MS;
 
 const MAX_LABEL_GRAPHEME_COUNT = 60;
 

@@ -1,5 +1,6 @@
 import {countGraphemes} from 'unicode-segmenter/grapheme';
 import {isValidPosition} from './coordinates.js';
+import {DAY_MS, MINUTE_MS} from './durations.js';
 import {countUncheckedItems, isActiveNote} from './notes.js';
 
 // iOS monitors at most 20 regions for one app.
@@ -9,14 +10,13 @@ export const MAX_RADIUS_M = 500;
 export const DEFAULT_RADIUS_M = 150;
 export const MAX_PLACE_LABEL_LENGTH = 40;
 
-const MINUTE_MS = 60 * 1000;
 // Registering a region makes the system report where the phone already is.
 const INITIAL_REPORT_WINDOW_MS = 5 * MINUTE_MS;
 // A position that drifts out and back sooner than this is the same visit.
 const MIN_ABSENCE_MS = 5 * MINUTE_MS;
 const ARRIVAL_COOLDOWN_MS = 30 * MINUTE_MS;
 // An exit goes unreported while the phone is off.
-const PRESENCE_EXPIRY_MS = 24 * 60 * MINUTE_MS;
+const PRESENCE_EXPIRY_MS = DAY_MS;
 
 /**
  * @typedef {object} Presence Where the phone is, relative to one place.

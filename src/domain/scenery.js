@@ -74,6 +74,13 @@ export function findLandmarkSite(tileX, tileY) {
   };
 }
 
+/** A landmark shows once it is earned, unless its `site` is in use. */
+export function isLandmarkVisible(site, noteCount, isTileEmpty) {
+  return (
+    hasScenery(site.id, noteCount) && listLandmarkTiles(site).every(isTileEmpty)
+  );
+}
+
 /** Returns 'day', 'dusk' or 'night' for a local `hour` from 0 to 23. */
 export function getDayPhase(hour) {
   if (hour >= 6 && hour < 17) {

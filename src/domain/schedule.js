@@ -7,6 +7,7 @@ import {
   getLocalTime,
   getWeekday,
 } from './dates.js';
+import {HOUR_MS, MINUTE_MS} from './durations.js';
 import {isActiveNote} from './notes.js';
 
 export const MAX_RANGE_DAY_COUNT = 366;
@@ -16,8 +17,7 @@ export const PLACE_PERMISSIONS = ['location', 'notifications'];
 
 const EVENING_TIME = '18:00';
 const SATURDAY = 6;
-const HOUR_MS = 60 * 60 * 1000;
-const PRESET_STEP_MS = 5 * 60 * 1000;
+const PRESET_STEP_MS = 5 * MINUTE_MS;
 
 const SCHEDULE_FIELDS = [
   'dateStart',

@@ -6,6 +6,7 @@ import {
   getWeekday,
   listDays,
 } from './dates.js';
+import {DAY_MS} from './durations.js';
 import {buildLineSchema, parseForm} from './form_schemas.js';
 import {splitLines} from './list_items.js';
 import {CONTENT_VERSION, DAY_SCHEMA, LAYOUT_SCHEMA} from './shared_content.js';
@@ -14,7 +15,7 @@ export const CAPACITIES = {small: 10, medium: 40, large: 100};
 export const CAPACITY_TIERS = Object.keys(CAPACITIES);
 
 export const MAX_LIFETIME_DAYS = 45;
-const MAX_LIFETIME_MS = MAX_LIFETIME_DAYS * 24 * 60 * 60 * 1000;
+const MAX_LIFETIME_MS = MAX_LIFETIME_DAYS * DAY_MS;
 
 const MAX_WINDOW_DAY_COUNT = 92;
 const MAX_QUESTION_LENGTH = 300;

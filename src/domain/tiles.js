@@ -7,6 +7,10 @@ export const DIRECTION_VECTORS = {
   right: {x: 1, y: 0},
 };
 
+export function getTileKey({tileX, tileY}) {
+  return `${tileX}:${tileY}`;
+}
+
 export function isSameTile(first, second) {
   return first?.tileX === second?.tileX && first?.tileY === second?.tileY;
 }

@@ -1,5 +1,5 @@
 import {getRoot, types} from 'mobx-state-tree';
-import {STAGES} from '../domain/growth';
+import {isLaterStage, STAGES} from '../domain/growth';
 import {ALL_SPECIES, selectPalette} from '../domain/species';
 import {RecordMap} from './models/RecordMap';
 
@@ -24,7 +24,7 @@ export const FieldGuideStore = types
     /** Stores `{id, stage, palette}` if it is the most grown of its species. */
     admitEntry(entry) {
       const metStage = self.metSpecies.get(entry.id)?.stage ?? 'egg';
-      if (STAGES.indexOf(entry.stage) > STAGES.indexOf(metStage)) {
+      if (isLaterStage(entry.stage, metStage)) {
         self.metSpecies.set(entry.id, entry);
       }
     },

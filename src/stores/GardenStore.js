@@ -9,12 +9,9 @@ import {
 } from '../domain/gardens';
 import {isActiveNote} from '../domain/notes';
 import {isPlacementRecord} from '../domain/placements';
-import {
-  findLandmarkSite,
-  hasScenery,
-  listLandmarkTiles,
-} from '../domain/scenery';
+import {findLandmarkSite, isLandmarkVisible} from '../domain/scenery';
 import {TileIndex} from '../domain/TileIndex';
+import {isSameTile} from '../domain/tiles';
 import {t} from '../i18n';
 import {buildRecordKey} from '../storage/record_keys';
 import {RecordMap} from './models/RecordMap';
@@ -25,11 +22,7 @@ export const GARDEN_COLLECTIONS = {
 };
 
 function isSamePosition(first, second) {
-  return (
-    first?.gardenId === second?.gardenId &&
-    first?.tileX === second?.tileX &&
-    first?.tileY === second?.tileY
-  );
+  return first?.gardenId === second?.gardenId && isSameTile(first, second);
 }
 
 /**
@@ -144,18 +137,15 @@ export const GardenStore = types
           const placementId = getOccupantId('placement', position);
           return placementId && self.placements.get(placementId);
         },
-        /** A landmark shows once it is earned, unless its site is in use. */
         getLandmarkAt({gardenId, tileX, tileY}) {
           const site = findLandmarkSite(tileX, tileY);
-          if (!site || !hasScenery(site.id, self.countNotes(gardenId))) {
-            return null;
-          }
-          const isSiteClear = listLandmarkTiles(site).every(
-            tile =>
-              containsTile(self.gardens.get(gardenId), tile) &&
-              !getTileIndex(gardenId).isOccupied(tile),
-          );
-          return isSiteClear ? site : null;
+          const isTileEmpty = tile =>
+            containsTile(self.gardens.get(gardenId), tile) &&
+            !getTileIndex(gardenId).isOccupied(tile);
+          const isVisible =
+            site &&
+            isLandmarkVisible(site, self.countNotes(gardenId), isTileEmpty);
+          return isVisible ? site : null;
         },
         isTileFree(position) {
           const garden = self.gardens.get(position.gardenId);

@@ -2,7 +2,7 @@ import {observer} from 'mobx-react';
 import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
-import {compareTiles, isSameTile} from '../../domain/tiles';
+import {compareTiles, getTileKey, isSameTile} from '../../domain/tiles';
 import {Touchable} from '../controls/touchable';
 import {TileSlot} from '../garden/tile_slot';
 import {useVisibleTiles} from '../garden/use_visible_tiles';
@@ -82,7 +82,7 @@ export const TileButtons = observer(function TileButtons({
       <View style={StyleSheet.absoluteFill}>
         {tiles.map(tile => (
           <TileButton
-            key={`${tile.tileX}:${tile.tileY}`}
+            key={getTileKey(tile)}
             buildGesture={buildGesture}
             session={session}
             {...tile}

@@ -2,6 +2,7 @@ import {observer} from 'mobx-react';
 import {StyleSheet, View} from 'react-native';
 import {hashString} from '../../domain/hash';
 import {hasScenery, LANDMARK_SIZE_TILES} from '../../domain/scenery';
+import {getTileKey, isSameTile} from '../../domain/tiles';
 import {useStore} from '../../stores/context';
 import {PlacedItem} from '../decor/placed_item';
 import {LandmarkSprite} from '../sprites/landmark_sprite';
@@ -16,10 +17,7 @@ const INSECT_TILE_INTERVALS = {butterflies: 11, fireflies: 4};
 /** Draws the landmark whose top left tile is `position`, if there is one. */
 export const Landmark = observer(function Landmark({position}) {
   const landmark = useStore().gardenStore.getLandmarkAt(position);
-  if (
-    landmark?.tileX !== position.tileX ||
-    landmark?.tileY !== position.tileY
-  ) {
+  if (!isSameTile(landmark, position)) {
     return null;
   }
   return (
@@ -70,7 +68,7 @@ export const GardenTile = observer(function GardenTile({
   }
 
   const insectId = isNight ? 'fireflies' : 'butterflies';
-  const variant = hashString(`${position.tileX}:${position.tileY}`);
+  const variant = hashString(getTileKey(position));
   const hasInsect =
     variant % INSECT_TILE_INTERVALS[insectId] === 0 &&
     hasScenery(insectId, gardenStore.countNotes(position.gardenId));

@@ -1,5 +1,6 @@
 import {memo} from 'react';
 import {hashString} from '../../domain/hash';
+import {getTileKey} from '../../domain/tiles';
 import {GROUND_VARIANT_COUNT, GroundDetail} from '../sprites/scenery_sprites';
 import {TILE_SIZE} from './map_camera';
 import {TileSlot} from './tile_slot';
@@ -21,7 +22,7 @@ export const GroundTile = memo(function GroundTile({
       style={{backgroundColor: grass.checker}}>
       <GroundDetail
         size={TILE_SIZE}
-        variant={hashString(`${tileX}:${tileY}`) % GROUND_VARIANT_COUNT}
+        variant={hashString(getTileKey({tileX, tileY})) % GROUND_VARIANT_COUNT}
         hasFlowers={hasFlowers}
         grassColor={grass.tuft}
       />

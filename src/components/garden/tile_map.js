@@ -2,6 +2,7 @@ import {memo, useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
+import {getTileKey} from '../../domain/tiles';
 import {AnimationClock} from './animation_clock';
 import {GroundTile} from './ground_tile';
 import {TILE_SIZE} from './map_camera';
@@ -12,10 +13,6 @@ import {useVisibleTiles} from './use_visible_tiles';
 const TileContent = memo(function TileContent({renderTile, tileX, tileY}) {
   return renderTile({tileX, tileY});
 });
-
-function getTileKey({tileX, tileY}) {
-  return `${tileX}:${tileY}`;
-}
 
 /**
  * Grass that scrolls in both directions and mounts only the tiles in view.

@@ -1,5 +1,6 @@
 import {listMarkedRanges} from '../../domain/answers';
 import {getDayDifference, getLocalDay} from '../../domain/dates';
+import {HOUR_MS, MINUTE_MS} from '../../domain/durations';
 import {
   countAvailable,
   tallyDays,
@@ -8,9 +9,6 @@ import {
 } from '../../domain/tallies';
 import {t} from '../../i18n';
 import {formatDay, formatDayRange} from '../../i18n/dates';
-
-const MINUTE_MS = 60 * 1000;
-const HOUR_MS = 60 * MINUTE_MS;
 
 export function joinTexts(texts) {
   return texts.join(t('sharing.separator'));

@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 import {getFenceConnections} from '../../domain/placements';
 import {LANDMARK_SIZE_TILES} from '../../domain/scenery';
 import {SharedScene} from '../../domain/SharedScene';
+import {getTileKey} from '../../domain/tiles';
 import {useStore} from '../../stores/context';
 import {getNoteName} from '../cells/note_labels';
 import {DateSign} from '../garden/date_sign';
@@ -38,7 +39,7 @@ function ResidentCreature({scene, creature}) {
       <NamedCreature
         appearance={creature}
         name={note && getNoteName(note)}
-        seed={`${tileX}:${tileY}`}
+        seed={getTileKey(creature)}
         onPress={note && showNote}
       />
       {dateStart && (
